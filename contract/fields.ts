@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   MAX_CLASS_NAME_LENGTH,
+  MAX_CODE_LENGTH,
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
@@ -49,7 +50,7 @@ export const cardNumberSchema = z
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 /** Letter case, spaces and hyphens in a code are ignored when it is compared. */
-export const codeSchema = createLineSchema(100);
+export const codeSchema = createLineSchema(MAX_CODE_LENGTH);
 export const searchQuerySchema = createTextSchema(100);
 
 export const emptySchema = z.object({});

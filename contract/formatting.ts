@@ -47,7 +47,7 @@ export type Formatter = {
   /** With a leading + or −. */
   formatSignedMoney: (cents: number) => string;
   /** `4,50`: the initial text of an amount field. */
-  formatAmount: (cents: number) => string;
+  formatDecimal: (cents: number) => string;
   formatDate: (date: CalendarDate | CalendarMonth, style: DateStyle) => string;
   formatTime: (instant: Instant) => string;
   formatDateTime: (instant: Instant) => string;
@@ -72,7 +72,7 @@ function createFormatter(language: Language): Formatter {
       if (cents === 0) return formatMoney(0);
       return `${cents < 0 ? '−' : '+'}${formatMoney(Math.abs(cents))}`;
     },
-    formatAmount: (cents) => amountFormat.format(cents / 100),
+    formatDecimal: (cents) => amountFormat.format(cents / 100),
     formatTime: getSchoolTime,
     formatDateTime: (instant) => `${formatDate(getSchoolDate(instant), 'numeric')} ${getSchoolTime(instant)}`,
     formatAllergens: (allergens) => allergens.map((allergen) => ALLERGEN_NAMES[allergen][language]).join(', '),

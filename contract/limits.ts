@@ -8,6 +8,7 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_CLASS_NAME_LENGTH = 20;
 export const MAX_STUDENT_NUMBER_LENGTH = 32;
+export const MAX_CODE_LENGTH = 100;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_SUPPORT_TEXT_LENGTH = 1000;
 

@@ -6,6 +6,6 @@ export const REALTIME_PATH = '/realtime';
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** The first path segment of the GET endpoints whose data changed. */
-export type Topic = 'me' | 'menus' | 'bookings' | 'wallet' | 'counter' | 'support' | 'diners';
+export type Topic = 'me' | 'menus' | 'bookings' | 'wallet' | 'payments' | 'counter' | 'support' | 'diners';
 
 export type PushMessage = ({ type: 'balance' } & Balance) | { type: 'changed'; topic: Topic };

@@ -1,5 +1,5 @@
-import { waitForStopSignal } from '../server/stopSignal';
 import { startDevApi } from './devApi';
+import { waitForStopSignal } from '../server/stopSignal';
 
 async function runDevApi(): Promise<void> {
   const server = await startDevApi(process.env);

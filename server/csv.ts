@@ -18,7 +18,7 @@ export function formatCsvRows(rows: CsvRow[], language: Language): string {
     escape_formulas: true,
     cast: {
       // A negative amount must stay a number.
-      object: ({ cents }) => ({ value: FORMATTERS[language].formatAmount(cents as number), escape_formulas: false }),
+      object: ({ cents }) => ({ value: FORMATTERS[language].formatDecimal(cents as number), escape_formulas: false }),
     },
   });
 }

@@ -17,8 +17,10 @@ const rosterRowSchema = z.object({
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
+export const ROSTER_CHANGE_KINDS = ['added', 'listed', 'renamed', 'moved', 'card'] as const;
+
 const rosterChangeSchema = rosterRowSchema.extend({
-  kinds: z.array(z.enum(['added', 'listed', 'renamed', 'moved', 'card'])),
+  kinds: z.array(z.enum(ROSTER_CHANGE_KINDS)),
   previousClassName: z.string().nullable(),
 });
 export type RosterChange = z.infer<typeof rosterChangeSchema>;

@@ -2,16 +2,18 @@ import { z } from 'zod';
 
 import { defineEndpoint } from '../endpoint';
 import { allergenListSchema, dateSchema, emptySchema, idInputSchema, idSchema } from '../fields';
-import { MAX_SALE_CENTS, MAX_TOP_UP_CENTS } from '../limits';
+import { MAX_TOP_UP_CENTS } from '../limits';
 import { profileSchema } from '../models/people';
 import { ALERT_KINDS, LANGUAGES } from '../vocabulary';
+
+export const limitCentsSchema = z.int().min(0).max(MAX_TOP_UP_CENTS);
 
 const settableSchema = z.object({
   allergens: allergenListSchema,
   /** 1 is Monday. */
   standingWeekdays: z.array(z.int().min(1).max(7)).max(7),
-  dailyCafeteriaCapCents: z.int().min(0).max(MAX_SALE_CENTS).nullable(),
-  lowBalanceCents: z.int().min(0).max(MAX_TOP_UP_CENTS).nullable(),
+  dailyCafeteriaCapCents: limitCentsSchema.nullable(),
+  lowBalanceCents: limitCentsSchema.nullable(),
 });
 
 const standingFailureSchema = z.object({

@@ -5,6 +5,7 @@ import { allergenListSchema, dateSchema, idSchema, instantSchema } from '../fiel
 export const dishOptionSchema = z.object({
   id: idSchema,
   menuDayId: idSchema,
+  date: dateSchema,
   name: z.string(),
   description: z.string(),
   /** `[]` declares none of the 14; `null` is not declared yet. */

@@ -14,8 +14,12 @@ export function findAllergyMatches(
   return (dishAllergens ?? []).filter((allergen) => allergies.some((allergy) => allergy.allergen === allergen));
 }
 
+export function listRecordedAllergens(allergies: readonly Allergy[]): Allergen[] {
+  return sortAllergens(allergies.map((allergy) => allergy.allergen));
+}
+
 export function listGuardianAllergens(allergies: readonly Allergy[]): Allergen[] {
-  return sortAllergens(allergies.filter((allergy) => allergy.setByGuardian).map((allergy) => allergy.allergen));
+  return listRecordedAllergens(allergies.filter((allergy) => allergy.setByGuardian));
 }
 
 export function isGuardianConfirmationRequired(matches: readonly Allergen[], allergies: readonly Allergy[]): boolean {

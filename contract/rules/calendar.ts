@@ -43,6 +43,10 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, 1 - getWeekday(date));
 }
 
+export function getWeekRange(date: CalendarDate): DateRange {
+  return { from: getWeekStart(date), to: addDays(getWeekStart(date), 6) };
+}
+
 export function listDates({ from, to }: DateRange): CalendarDate[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }

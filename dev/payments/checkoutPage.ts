@@ -2,8 +2,8 @@ import { Router, type Response } from 'express';
 
 import { FORMATTERS } from '@contract/formatting';
 
-import { renderDocument } from '../../server/pages/document';
 import type { Checkout, ProviderState } from './checkouts';
+import { renderDocument } from '../../server/pages/document';
 
 const BUTTON_STYLE = 'font:inherit;padding:12px 28px;margin-right:8px';
 

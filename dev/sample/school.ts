@@ -46,6 +46,10 @@ function createMenus(tx: Transaction, manager: Profile, today: CalendarDate): vo
       options: listSampleDishes(date),
     });
   }
+  const year = Number.parseInt(today, 10);
+  const christmas = { name: 'Christmas holidays', from: `${year - 1}-12-21`, to: `${year}-01-01` };
+  // Only once it is over: the sample always has days to book.
+  if (christmas.to < today) createHoliday(tx, manager, christmas);
   const nextWednesday = addDays(getWeekStart(today), 9);
   createHoliday(tx, manager, { name: 'Staff training day', from: nextWednesday, to: nextWednesday });
 }
@@ -70,7 +74,13 @@ async function refillBalances(services: Services, people: SamplePeople): Promise
   });
 }
 
-function bookDay(tx: Transaction, people: SamplePeople, date: CalendarDate, bookingPercent: number): void {
+function bookDay(
+  tx: Transaction,
+  people: SamplePeople,
+  date: CalendarDate,
+  bookingPercent: number,
+  cancelPercent = 0,
+): void {
   const options = findMenuDay(tx.db, date)?.options ?? [];
   for (const diner of [...people.children, people.teacher, ...people.otherPupils]) {
     const key = [diner.firstName, diner.lastName, date];
@@ -80,9 +90,9 @@ function bookDay(tx: Transaction, people: SamplePeople, date: CalendarDate, book
     const actor = people.children.includes(diner) ? people.parent : diner;
     try {
       const { booking } = createBooking(tx, actor, { dinerId: diner.id, dishOptionId: option.id });
-      if (drawPercent(key, 'cancels') < 12) cancelBooking(tx, actor, booking);
+      if (drawPercent(key, 'cancels') < cancelPercent) cancelBooking(tx, actor, booking);
     } catch (error) {
-      // A dish that is sold out or matches an allergy leaves the day unbooked.
+      // A holiday, a sold-out dish or an allergy match leaves the day unbooked.
       if (!(error instanceof Refusal)) throw error;
     }
   }
@@ -131,7 +141,9 @@ export async function createSampleSchool({ app: { services }, clock, provider }:
   await services.runWrite((tx) => createMenus(tx, people.manager, today));
   for (const date of listWeekdays(firstDate, today)) {
     await runIfPast(date, '07:05', () => refillBalances(services, people));
-    await runIfPast(date, '07:20', () => services.runWrite((tx) => bookDay(tx, people, date, 85)));
+    await runIfPast(date, '07:20', () =>
+      services.runWrite((tx) => (date < today ? bookDay(tx, people, date, 85, 12) : bookDay(tx, people, date, 100))),
+    );
     await runIfPast(date, '10:05', () => services.runWrite((tx) => sellSnack(tx, people, date)));
     await runIfPast(date, '12:50', () => services.runWrite((tx) => serveDay(tx, people, date)));
     await runIfPast(date, '15:00', () => markMissedMeals(services));
@@ -139,11 +151,11 @@ export async function createSampleSchool({ app: { services }, clock, provider }:
 
   clock.holdAt(now);
   await refillBalances(services, people);
-  const openDates = listWeekdays(today, addDays(today, PUBLISHED_DAYS)).filter(
+  const openDates = listWeekdays(addDays(today, 1), addDays(today, PUBLISHED_DAYS)).filter(
     (date) => getWindowState(date, now) === 'open',
   );
   for (const [index, date] of openDates.slice(0, 2).entries()) {
-    await services.runWrite((tx) => bookDay(tx, people, date, index === 0 ? 100 : 50));
+    await services.runWrite((tx) => bookDay(tx, people, date, index === 0 ? 80 : 25));
   }
   await writeSupportThreads(services, people);
   provider.state.behavior = behavior;

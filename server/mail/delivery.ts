@@ -3,8 +3,8 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS, type Instant } from '@contract/rul
 
 import { RecipientRejectedError } from '../adapters/smtp';
 import type { Services, Transaction } from '../context';
-import { abandonMail, deleteMail, listDueMail, recordMailAttempt, type QueuedMail } from '../db/repositories/outbox';
 import { renderMail } from './render';
+import { abandonMail, deleteMail, listDueMail, recordMailAttempt, type QueuedMail } from '../db/repositories/outbox';
 
 const BATCH_SIZE = 10;
 /** With hourly retries, about three days. */

@@ -1,3 +1,4 @@
+import { wrapRead, wrapWrite, type HandlerTable } from './handlers';
 import { getOverview } from '../operations/accounts/overview';
 import { changePassword, requestPasswordReset, resetPassword } from '../operations/accounts/passwordChanges';
 import { changeLanguage, getAlerts, setAlert } from '../operations/accounts/personalSettings';
@@ -67,7 +68,6 @@ import {
   markSupportRead,
   sendSupportMessage,
 } from '../operations/support';
-import { wrapRead, wrapWrite, type HandlerTable } from './handlers';
 
 /** An unwrapped operation awaits something, such as a hash or the provider, and opens its own transactions. */
 export const HANDLERS: HandlerTable = {

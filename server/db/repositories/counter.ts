@@ -8,7 +8,7 @@ import { encodeSearchWords, MATCHES_WORDS } from './people';
 
 const MAX_SEARCH_RESULTS = 20;
 
-type MealRow = CounterMeal['booking'] & Omit<CounterMeal['diner'], 'id'> & { allergyMatches: string };
+type CounterMealRow = CounterMeal['booking'] & Omit<CounterMeal['diner'], 'id'> & { allergyMatches: string };
 
 // Matches come from the current dish and allergies, not from what was stored with the booking.
 const SELECT_MEAL = `SELECT bookings.id, diner_id AS dinerId, dish_option_id AS dishOptionId, name AS dishName,
@@ -19,7 +19,7 @@ const SELECT_MEAL = `SELECT bookings.id, diner_id AS dinerId, dish_option_id AS 
   ) AS allergyMatches
   FROM bookings JOIN people ON people.id = diner_id JOIN dish_options ON dish_options.id = dish_option_id`;
 
-function parseMealRow({ firstName, lastName, className, allergyMatches, ...booking }: MealRow): CounterMeal {
+function parseMealRow({ firstName, lastName, className, allergyMatches, ...booking }: CounterMealRow): CounterMeal {
   return {
     diner: { id: booking.dinerId, firstName, lastName, className },
     booking,
@@ -28,14 +28,14 @@ function parseMealRow({ firstName, lastName, className, allergyMatches, ...booki
 }
 
 export function getCounterMeal(db: Database, bookingId: string): CounterMeal {
-  const row = db.getRow<MealRow>(`${SELECT_MEAL} WHERE bookings.id = ?`, bookingId);
+  const row = db.getRow<CounterMealRow>(`${SELECT_MEAL} WHERE bookings.id = ?`, bookingId);
   if (!row) throw new Error(`No booking with id ${bookingId}`);
   return parseMealRow(row);
 }
 
 export function listMealsByClass(db: Database, date: CalendarDate): CounterMeal[] {
   return db
-    .getRows<MealRow>(
+    .getRows<CounterMealRow>(
       `${SELECT_MEAL} WHERE bookings.date = ? AND status <> 'cancelled'
        ORDER BY class_name COLLATE NOCASE NULLS LAST, search_text`,
       date,
@@ -45,7 +45,7 @@ export function listMealsByClass(db: Database, date: CalendarDate): CounterMeal[
 
 export function listMatchingMeals(db: Database, date: CalendarDate, query: string): CounterMeal[] {
   return db
-    .getRows<MealRow>(
+    .getRows<CounterMealRow>(
       `${SELECT_MEAL} WHERE bookings.date = @date AND status <> 'cancelled' AND closed_at IS NULL AND ${MATCHES_WORDS}
        ORDER BY search_text LIMIT ${MAX_SEARCH_RESULTS}`,
       { date, words: encodeSearchWords(query) },

@@ -6,14 +6,13 @@ import type { Allergen } from '@contract/vocabulary';
 import type { Database } from '../database';
 
 export type DayHeader = Omit<MenuDay, 'options'>;
-export type DatedOption = DishOption & { date: CalendarDate };
 
 type DayRow = Pick<MenuDay, 'id' | 'date' | 'closureReason' | 'revision'> & {
   published: number;
   serviceOpen: number;
   classClosures: string;
 };
-type OptionRow = Omit<DatedOption, 'allergens'> & { allergens: string | null };
+type OptionRow = Omit<DishOption, 'allergens'> & { allergens: string | null };
 
 const SELECT_DAY = `SELECT id, date, published, service_open AS serviceOpen, closure_reason AS closureReason, revision,
   (SELECT json_group_array(json_object('className', class_name, 'reason', reason))
@@ -35,7 +34,7 @@ function parseDayRow(row: DayRow): DayHeader {
   };
 }
 
-function parseOptionRow(row: OptionRow): DatedOption {
+function parseOptionRow(row: OptionRow): DishOption {
   return { ...row, allergens: row.allergens === null ? null : (JSON.parse(row.allergens) as Allergen[]) };
 }
 
@@ -61,7 +60,7 @@ export function findMenuDay(db: Database, date: CalendarDate): MenuDay | undefin
   return listMenuDays(db, { from: date, to: date })[0];
 }
 
-export function findOption(db: Database, id: string): DatedOption | undefined {
+export function findOption(db: Database, id: string): DishOption | undefined {
   const row = db.getRow<OptionRow>(`${SELECT_OPTION} AND dish_options.id = ?`, id);
   return row && parseOptionRow(row);
 }
@@ -96,7 +95,7 @@ export function saveDayHeader(
 
 export function saveOption(
   db: Database,
-  option: Omit<DatedOption, 'menuDayId' | 'bookedCount' | 'closureReason'>,
+  option: Omit<DishOption, 'menuDayId' | 'bookedCount' | 'closureReason'>,
   position: number,
 ): void {
   db.execute(

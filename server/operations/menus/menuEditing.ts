@@ -1,9 +1,9 @@
+import { ACCESS_ROLES } from '@contract/endpoint';
 import type { Input, Output } from '@contract/endpoints';
 import type { DishInput } from '@contract/endpoints/menus';
 import type { DishOption, MenuDay } from '@contract/models/menus';
 import { Refusal } from '@contract/refusals';
 import type { CalendarDate } from '@contract/rules/calendar';
-import { ACCESS_ROLES } from '@contract/endpoint';
 
 import type { Actor, Transaction } from '../../context';
 import { listUnservedBookings } from '../../db/repositories/bookings';

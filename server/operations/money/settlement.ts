@@ -89,7 +89,7 @@ function recordOutcome(tx: Transaction, paymentId: string, outcome: Outcome): vo
       paymentId,
     });
   }
-  if (updated.status !== payment.status) pushToPerson(tx, payment.payerId, 'wallet');
+  if (updated.status !== payment.status) pushToPerson(tx, payment.payerId, 'payments');
 }
 
 /** The one path to a credit, for the provider's notification, the browser's return and the sweep. */

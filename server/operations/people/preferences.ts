@@ -1,6 +1,6 @@
 import type { Input, Output } from '@contract/endpoints';
 import { Refusal } from '@contract/refusals';
-import { listGuardianAllergens, sortAllergens } from '@contract/rules/allergies';
+import { listGuardianAllergens, listRecordedAllergens } from '@contract/rules/allergies';
 import { getWindowState } from '@contract/rules/bookingWindow';
 import { getWeekday } from '@contract/rules/calendar';
 import { getSchoolDate } from '@contract/rules/schoolTime';
@@ -32,7 +32,7 @@ export function getPreferences(
   );
   return {
     preferences: {
-      allergens: sortAllergens(allergies.map((allergy) => allergy.allergen)),
+      allergens: listRecordedAllergens(allergies),
       guardianAllergens: listGuardianAllergens(allergies),
       standingWeekdays,
       standingOrderPaused: Boolean(order?.pausedAt),

@@ -1,0 +1,2 @@
+import './services/runtimeSetup';
+import 'expo-router/entry';
