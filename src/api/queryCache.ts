@@ -75,3 +75,8 @@ export function scheduleRefresh(...topics: (Topic | 'all')[]): void {
   if (dueTopics.size === 0) setTimeout(refreshDueTopics, REFRESH_DELAY_MS);
   for (const topic of topics) dueTopics.add(topic);
 }
+
+/** For data that changes without a push, such as booked counts, on a tab that stays mounted. */
+export function refetchStaleReads(): void {
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}

@@ -45,8 +45,9 @@ export function useApiPages<Name extends PagedName>(
 ): PagedRead<ApiResult<Name>> {
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: buildQueryKey(name, input),
-    queryFn: ({ pageParam }) => callApi(name, { ...input, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => callApi(name, { ...input, cursor: pageParam ?? undefined }),
+    // Null, because the stored cache is JSON.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...options,

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { z } from 'zod';
 
 // Hermes has no Intl.PluralRules, and its DateTimeFormat makes @date-fns/tz return NaN.
@@ -17,3 +18,6 @@ if (Platform.OS !== 'web') {
 
 // zod would otherwise generate code at run time, which the web build's CSP forbids.
 z.config({ jitless: true });
+
+// Off by default in a browser, where the controls of inactive tabs would then stay in the focus order.
+if (Platform.OS === 'web') enableScreens();

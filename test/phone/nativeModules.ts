@@ -13,3 +13,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => items.delete(key),
   };
 });
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ granted: true }, jest.fn(), jest.fn()],
+}));

@@ -31,6 +31,10 @@ const DELETE_STATEMENTS = [
   'DELETE FROM logins WHERE person_id = @id',
   'DELETE FROM sessions WHERE person_id = @id',
   'DELETE FROM idempotency_keys WHERE caller_id = @id',
+  // The counter's and till's stored answers name the diner. Their keys stay, so that a retry is still a replay.
+  `UPDATE idempotency_keys SET response = json_replace(response, '$.diner.firstName', '', '$.diner.lastName', '',
+     '$.diner.className', NULL, '$.allergyMatches', json('[]'))
+   WHERE response ->> '$.diner.id' = @id`,
   'DELETE FROM muted_alerts WHERE person_id = @id',
   'DELETE FROM parent_links WHERE child_id = @id OR parent_id = @id',
   'DELETE FROM pupil_codes WHERE diner_id = @id',

@@ -33,7 +33,7 @@ function showConfirmation({ booking }: BookingResult): void {
 /** Reserves the chosen dish or, on a booked day, changes to it. Says why when it cannot. */
 export function ReserveFooter({ diner, day, offer, now }: Props): ReactNode {
   const locale = useLocale();
-  const { t, formatMoney, formatSignedMoney, formatDate } = locale;
+  const { t, formatMoney, formatDate } = locale;
   const { booking } = day;
   const balanceCents = useBalanceCents(diner);
   const isSelf = useIsSelf(diner.id);
@@ -58,11 +58,10 @@ export function ReserveFooter({ diner, day, offer, now }: Props): ReactNode {
   }
 
   function getLabel(): string {
-    if (booking && newOffer)
-      return costCents === 0
-        ? t('day.changeDish')
-        : t('day.changeDishFor', { difference: formatSignedMoney(costCents) });
-    return costCents > 0 ? t('day.reserveFor', { price: formatMoney(costCents) }) : t('day.reserve');
+    const amount = formatMoney(Math.abs(costCents));
+    if (!booking || !newOffer) return costCents > 0 ? t('day.reserveFor', { price: amount }) : t('day.reserve');
+    if (costCents === 0) return t('day.changeDish');
+    return t(costCents > 0 ? 'day.changeForMore' : 'day.changeForLess', { amount });
   }
 
   function getCaption(): string {

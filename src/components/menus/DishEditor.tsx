@@ -29,7 +29,7 @@ export function DishEditor({ day, dishId }: { day: EditableDay; dishId: string |
   const [baseValues, setBaseValues] = useState(storedValues);
   const [isSaved, setIsSaved] = useState(false);
   const form = useValidatedForm(dishFormSchema, baseValues);
-  const { dirtyFields } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const save = useApiMutation('saveMenuDay', finishEditing);
   // The day is kept current in the background, so another manager's change to this dish shows up here.
   const hasConflict = !isSaved && !save.isPending && JSON.stringify(storedValues) !== JSON.stringify(baseValues);
@@ -103,7 +103,7 @@ export function DishEditor({ day, dishId }: { day: EditableDay; dishId: string |
           onSuccess={finishEditing}
         />
       )}
-      <LeaveGuard hasChanges={Object.keys(dirtyFields).length > 0} isSaved={isSaved} />
+      <LeaveGuard hasChanges={isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

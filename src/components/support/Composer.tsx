@@ -40,7 +40,12 @@ export function Composer({ threadOwnerId }: { threadOwnerId: string }): ReactNod
       <ErrorNotice error={send.error} />
       {attachment && (
         <Row>
-          <Image source={{ uri: attachment.uri }} alt={t('support.photo')} cachePolicy="none" style={styles.preview} />
+          <Image
+            source={{ uri: attachment.uri }}
+            accessibilityLabel={t('support.photo')}
+            cachePolicy="none"
+            style={styles.preview}
+          />
           <IconButton
             icon="trash-outline"
             label={t('support.removePhoto')}

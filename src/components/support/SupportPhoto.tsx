@@ -20,13 +20,13 @@ export function SupportPhoto({ photoUrl }: { photoUrl: string }): ReactNode {
   return (
     <>
       <Touchable aria-label={t('support.openPhoto')} onPress={() => setIsOpen(true)}>
-        <Image source={source} alt={t('support.photo')} cachePolicy="memory" style={styles.thumbnail} />
+        <Image source={source} accessibilityLabel={t('support.photo')} cachePolicy="memory" style={styles.thumbnail} />
       </Touchable>
       {isOpen && (
         <Overlay kind="dialog" title={t('support.photo')} onClose={() => setIsOpen(false)}>
           <Image
             source={source}
-            alt={t('support.photo')}
+            accessibilityLabel={t('support.photo')}
             cachePolicy="memory"
             contentFit="contain"
             style={styles.full}

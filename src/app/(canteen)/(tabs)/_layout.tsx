@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { refetchStaleReads } from '@/api/queryCache';
 import { useSceneOptions } from '@/components/shell/navigation';
 import { TabBar } from '@/components/shell/TabBar';
 import { useUnreadCount } from '@/hooks/support';
@@ -10,7 +11,11 @@ export default function CanteenTabs(): ReactNode {
   const isManager = useRole() === 'manager';
   const unreadCount = useUnreadCount();
   return (
-    <Tabs screenOptions={useSceneOptions()} tabBar={(props) => <TabBar {...props} badges={{ inbox: unreadCount }} />}>
+    <Tabs
+      screenOptions={useSceneOptions()}
+      screenListeners={{ focus: refetchStaleReads }}
+      tabBar={(props) => <TabBar {...props} badges={{ inbox: unreadCount }} />}
+    >
       <Tabs.Protected guard={isManager}>
         <Tabs.Screen name="menus" />
       </Tabs.Protected>
