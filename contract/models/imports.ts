@@ -14,7 +14,7 @@ export const IMPORT_PROBLEMS = {
   column_repeated: 'Two columns have this meaning. Remove or rename one.',
   no_rows: 'There are no rows below the header.',
   extra_cells: 'The row has more cells than the header. Put quotation marks around values that contain the separator.',
-  value_missing: 'The cell is empty. Fill it in.',
+  value_missing: 'The cell has no value. Fill it in.',
   value_invalid: 'The text is too long or holds control characters. Shorten or retype it.',
   number_shortened:
     'A spreadsheet has shortened this number or dropped its leading zeros. Format the column as text and enter it again.',
@@ -26,7 +26,7 @@ export const IMPORT_PROBLEMS = {
   date_weekday_mismatch: 'The weekday does not fit the date. Correct one of them.',
   date_ambiguous: 'Read day first, the dates are a month apart; they may be month first. Write them as 2027-01-31.',
   price_invalid: 'This is not a price between 0 and 100 euros. Write it as 4,50 or 4.50.',
-  capacity_invalid: 'Capacity is a whole number, without a thousands separator.',
+  capacity_invalid: 'Capacity is a whole number, such as 120.',
   allergen_unknown: 'This is not one of the 14 EU allergens. Correct or remove it.',
   allergen_numbers:
     'Caterers number allergens differently. Confirm that the file follows the EU numbering, or use names.',

@@ -45,6 +45,6 @@ export function parsePrice(text: string): number | CellProblem {
 }
 
 export function parseCapacity(text: string): number | CellProblem {
-  const digits = removeZeroDecimals(text.replace(/\s/g, ''));
+  const digits = removeZeroDecimals(text.replace(/\s/g, '')).replace(/^(\d)[.,'](\d{3})$/, '$1$2');
   return /^\d+$/.test(digits) && Number(digits) <= MAX_CAPACITY ? Number(digits) : new CellProblem('capacity_invalid');
 }

@@ -8,6 +8,9 @@ import { CellProblem } from './problems';
 
 const MAX_DATE_LENGTH = 60;
 const TRAILING_TIME = /[t ]+\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m| ?[+-]\d\d:?\d\d)?$|t00:00:00(\.0+)?z$/;
+/** What a spreadsheet writes for a date whose cell has lost its format. */
+const SERIAL_NUMBER = /^[4-6]\d{4}$/;
+const SERIAL_EPOCH = '1899-12-30';
 const YEAR_FIRST = /^(20\d\d)[-/. ](\d\d?)[-/. ](\d\d?)$|^(20\d\d)(\d\d)(\d\d)$/;
 const DAY_FIRST = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
 const DAY_THEN_MONTH_NAME = /^(?<day>\d\d?)(?:er|st|nd|rd|th)?[-/. ]*(?<month>[a-z]{3,})[-/., ]*(?<year>\d{4}|\d\d)$/;
@@ -44,6 +47,7 @@ function splitWeekday(text: string): { weekday: number | undefined; rest: string
 }
 
 function parseDateWithoutWeekday(text: string): CalendarDate | CellProblem {
+  if (SERIAL_NUMBER.test(text)) return addDays(SERIAL_EPOCH, Number(text));
   const [, first, second, year] = DAY_FIRST.exec(text) ?? [];
   const named = (DAY_THEN_MONTH_NAME.exec(text) ?? MONTH_NAME_THEN_DAY.exec(text))?.groups;
   const yearFirstParts = YEAR_FIRST.exec(text)?.slice(1).filter(Boolean) ?? [];

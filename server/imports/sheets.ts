@@ -19,7 +19,8 @@ function cleanCell(text: string): string {
   return (
     text
       .normalize('NFC')
-      .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+      .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+      .replace(/[！-～]/g, (fullWidth) => fullWidth.normalize('NFKC'))
       .replace(/[^\S\n]+/g, ' ')
       .trim()
       // Spreadsheets mark a cell as text with ="…" or a leading apostrophe.

@@ -62,7 +62,7 @@ it.each([
   ['date_month_first', 2, 'menus', `${MENU_HEADER}\n01/25/2027;Quiche;;;4;9`],
   ['date_ambiguous', 2, 'menus', `${MENU_HEADER}\n02/01/2027;Quiche;;;4;9\n02/02/2027;Dal;;;4;9`],
   ['extra_cells', 2, 'menus', 'Date,Name,Price,Capacity\n2027-01-25,Quiche,4,50,80'],
-  ['capacity_invalid', 2, 'menus', `${MENU_HEADER}\n25/01/2027;Quiche;;;4;1.200`],
+  ['capacity_invalid', 2, 'menus', `${MENU_HEADER}\n25/01/2027;Quiche;;;4;12,5`],
 ] as const)('reports %s on line %i', async (code, line, kind, content) => {
   expect((await parseContent(kind, content)).problems).toMatchObject([{ code, line }]);
 });
@@ -86,6 +86,7 @@ describe('parseDate', () => {
     'Mo., 8. März 2027',
     'Mar 8, 2027',
     '08-Mar-27',
+    '46454',
   ])('reads "%s"', (text) => {
     expect(parseDate(text)).toBe('2027-03-08');
   });
