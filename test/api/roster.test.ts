@@ -150,6 +150,27 @@ describe('a pupil who signed up without a code', () => {
     expect(await pupil.listBookings(rosterPupil.id)).toMatchObject([{ flaggedAllergens: ['fish'] }]);
   });
 
+  it('keeps both meals of a day on which both records were served', async () => {
+    const dish = await school.publishDish(TODAY);
+    for (const { reference } of [
+      await pupil.bookDish(dish),
+      await parent.bookDish(dish, { dinerId: rosterPupil.id }),
+    ]) {
+      await school.manager.post('/counter/scan', { code: reference });
+    }
+    await claimRecord();
+    expect(await pupil.listBookings(rosterPupil.id)).toMatchObject(
+      Array(2).fill({ dinerId: rosterPupil.id, status: 'served' }),
+    );
+  });
+
+  it("loses their standing order when the roster record is a leaver's", async () => {
+    await pupil.patch(`/diners/${pupil.id}/preferences`, { standingWeekdays: [1] });
+    await school.manager.patch(`/people/${rosterPupil.id}`, { hasLeft: true });
+    await school.manager.post(`/diners/${pupil.id}/merge`, { rosterDinerId: rosterPupil.id });
+    expect((await pupil.get(`/diners/${rosterPupil.id}/preferences`)).body.preferences.standingWeekdays).toEqual([]);
+  });
+
   it('is credited a top-up that was pending during the join', async () => {
     const { checkoutUrl } = (await pupil.post('/topups', { amountCents: 1500, method: 'card' })).body;
     await claimRecord();

@@ -11,7 +11,8 @@ type BookingRow = Omit<Booking, 'acceptedAllergens' | 'flaggedAllergens' | 'dead
   flaggedAllergens: string;
 };
 
-const SELECT_BOOKING = `SELECT bookings.id, diner_id AS dinerId, booked_by_id AS bookedById,
+const SELECT_BOOKING = `SELECT bookings.id, booked_by_id AS bookedById,
+  (SELECT coalesce(merged_into_id, id) FROM people WHERE id = diner_id) AS dinerId,
   dish_option_id AS dishOptionId, (SELECT name FROM dish_options WHERE id = dish_option_id) AS dishName, date,
   price_cents AS priceCents, reference, status, source, accepted_allergens AS acceptedAllergens,
   flagged_allergens AS flaggedAllergens, cancel_reason AS cancelReason, created_at AS createdAt,

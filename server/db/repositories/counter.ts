@@ -11,13 +11,14 @@ const MAX_SEARCH_RESULTS = 20;
 type CounterMealRow = CounterMeal['booking'] & Omit<CounterMeal['diner'], 'id'> & { allergyMatches: string };
 
 // Matches come from the current dish and allergies, not from what was stored with the booking.
-const SELECT_MEAL = `SELECT bookings.id, diner_id AS dinerId, dish_option_id AS dishOptionId, name AS dishName,
+const SELECT_MEAL = `SELECT bookings.id, people.id AS dinerId, dish_option_id AS dishOptionId, name AS dishName,
   bookings.date, reference, status, served_at AS servedAt,
   first_name AS firstName, last_name AS lastName, class_name AS className,
   (SELECT json_group_array(allergen) FROM allergies
    WHERE allergies.diner_id = people.id AND allergen IN (SELECT value FROM json_each(dish_options.allergens))
   ) AS allergyMatches
-  FROM bookings JOIN people ON people.id = diner_id JOIN dish_options ON dish_options.id = dish_option_id`;
+  FROM bookings JOIN dish_options ON dish_options.id = dish_option_id
+  JOIN people ON people.id = (SELECT coalesce(merged_into_id, id) FROM people WHERE id = diner_id)`;
 
 function parseMealRow({ firstName, lastName, className, allergyMatches, ...booking }: CounterMealRow): CounterMeal {
   return {

@@ -1,5 +1,3 @@
-import type { CalendarDate } from '@contract/rules/calendar';
-
 import type { Database } from '../database';
 
 // A new table that refers to a person needs a statement in each of these two lists.
@@ -17,8 +15,8 @@ const MOVE_STATEMENTS = [
   'UPDATE free_meal_periods SET diner_id = @targetId WHERE diner_id = @sourceId',
   'UPDATE standing_orders SET set_by_id = @targetId WHERE diner_id = @sourceId AND set_by_id = @sourceId',
   'UPDATE OR IGNORE standing_orders SET diner_id = @targetId WHERE diner_id = @sourceId',
-  // Earlier bookings stay with their ledger entries, and are read through `merged_into_id`.
-  'UPDATE OR IGNORE bookings SET diner_id = @targetId WHERE diner_id = @sourceId AND date >= @today',
+  // Where both records were served on one day, the source's booking stays and is read through `merged_into_id`.
+  'UPDATE OR IGNORE bookings SET diner_id = @targetId WHERE diner_id = @sourceId',
   'UPDATE payments SET account_id = @targetId WHERE account_id = @sourceId',
   'UPDATE payments SET payer_id = @targetId WHERE payer_id = @sourceId',
   `UPDATE support_messages SET thread_owner_id = @targetId, author_id = iif(author_id = @sourceId, @targetId, author_id)
@@ -48,10 +46,7 @@ const DELETE_STATEMENTS = [
   `UPDATE activity_log SET details = json_remove(details, '$.label') WHERE person_id = @id`,
 ];
 
-export function movePersonalRows(
-  db: Database,
-  parameters: { sourceId: string; targetId: string; today: CalendarDate },
-): void {
+export function movePersonalRows(db: Database, parameters: { sourceId: string; targetId: string }): void {
   for (const sql of MOVE_STATEMENTS) db.execute(sql, parameters);
 }
 

@@ -17,6 +17,7 @@ import {
 import { getCounterMeal, listDishTotals, listMatchingMeals, listMealsByClass } from '../../db/repositories/counter';
 import { normalizeCode } from '../../secrets';
 import { requireFound } from '../access';
+import { markMealMissed } from '../bookings/missedMeals';
 import { pushToFamily, pushToRoles } from '../pushes';
 import { requireCardHolder } from './cardHolder';
 
@@ -74,8 +75,10 @@ export function undoServe(tx: Transaction, _actor: Actor, { id }: Input<'undoSer
   const booking = requireFound(findBooking(tx.db, id));
   requireMealOfToday(tx, booking);
   if (booking.status !== 'served') throw createMealRefusal(tx, 'not_served', booking);
-  const status = booking.date <= getLastFinishedServiceDate(tx.now) ? 'missed' : 'booked';
-  return saveServiceState(tx, { ...booking, status, servedAt: null });
+  if (booking.date > getLastFinishedServiceDate(tx.now))
+    return saveServiceState(tx, { ...booking, status: 'booked', servedAt: null });
+  markMealMissed(tx, booking);
+  return getCounterMeal(tx.db, id);
 }
 
 export function searchCounterMeals(

@@ -3,7 +3,6 @@ import type { Profile } from '@contract/models/people';
 import { Refusal } from '@contract/refusals';
 import { listGuardianAllergens } from '@contract/rules/allergies';
 import { ALL_DATES } from '@contract/rules/calendar';
-import { getSchoolDate } from '@contract/rules/schoolTime';
 
 import type { Actor, Services, Transaction } from '../../context';
 import { getAccount, setAccountLimits } from '../../db/repositories/accounts';
@@ -19,6 +18,7 @@ import { logActivity } from '../activityLog';
 import { commitAttempt } from '../attempts';
 import { reviewDinerAllergens } from '../bookings/allergyGuard';
 import { releaseBooking } from '../bookings/booking';
+import { endStandingOrder } from '../bookings/standingOrders';
 import { postTransfer } from '../money/ledger';
 import { pushToFamily } from '../pushes';
 import { blockActiveCard } from './cards';
@@ -60,10 +60,11 @@ function mergeRecords(tx: Transaction, actor: Actor, sourceId: string, targetId:
   refundDoubledBookings(tx, actor.id, sourceId, targetId);
   moveAccount(tx, actor.id, sourceId, targetId);
   if (findCurrentCard(db, targetId)?.status === 'active') blockActiveCard(tx, sourceId);
-  movePersonalRows(db, { sourceId, targetId, today: getSchoolDate(now) });
+  movePersonalRows(db, { sourceId, targetId });
   deletePersonalRows(db, sourceId);
   anonymizePerson(db, sourceId, now, targetId);
 
+  if (target.rosterStatus === 'left') endStandingOrder(tx, target);
   deletePupilCodes(db, targetId, 'claim');
   saveProfile(db, { ...target, language: source.language });
   reviewDinerAllergens(tx, targetId, targetGuardianAllergens);
