@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { AddChildButton } from '@/components/profile/AddChildButton';
 import { ReadStatus } from '@/components/shell/ReadStatus';
@@ -12,7 +13,10 @@ import type { Diner } from '@contract/models/diners';
 export function WithDiner({ isTab, children }: { isTab?: boolean; children: (diner: Diner) => ReactNode }): ReactNode {
   const { t } = useLocale();
   const overview = useOverview();
-  const diner = useSelectedDiner();
+  const selectedDiner = useSelectedDiner();
+  // Hidden tabs follow a change of child after the visible screen has been drawn.
+  const deferredDiner = useDeferredValue(selectedDiner);
+  const diner = useIsFocused() ? selectedDiner : deferredDiner;
   if (diner) return children(diner);
   return (
     <Screen

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Animated, Platform } from 'react-native';
 
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { playHaptic } from '@/services/feedback';
 import { RADII, type ColorName } from '@/theme/tokens';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
@@ -9,6 +9,8 @@ import { createStylesHook, usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
+
+const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 const LABEL_COLORS = { main: 'onAction', quiet: 'brand', bare: 'brand', destructive: 'onError' } satisfies Record<
   string,
@@ -27,7 +29,6 @@ export type ButtonProps = {
   isDisabled?: boolean;
 };
 
-/** Reanimated skips the press animation when the system asks for reduced motion. */
 export function Button({
   label,
   onPress,
@@ -41,23 +42,23 @@ export function Button({
   const styles = useStyles();
   const palette = usePalette();
   const color = LABEL_COLORS[variant];
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const pressedScale = usePrefersReducedMotion() ? 1 : 0.96;
 
   function handlePressIn(): void {
     playHaptic('press');
-    scale.set(withTiming(0.96, { duration: 100 }));
+    Animated.timing(scale, { toValue: pressedScale, duration: 100, useNativeDriver: HAS_NATIVE_DRIVER }).start();
   }
 
   return (
-    <Animated.View style={[styles.frame, scaleStyle]}>
+    <Animated.View style={[styles.frame, { transform: [{ scale }] }]}>
       <Touchable
         aria-label={spokenLabel}
         aria-busy={isBusy}
         disabled={isDisabled || isBusy}
         onPress={() => onPress()}
         onPressIn={handlePressIn}
-        onPressOut={() => scale.set(withSpring(1))}
+        onPressOut={() => Animated.spring(scale, { toValue: 1, useNativeDriver: HAS_NATIVE_DRIVER }).start()}
         style={[styles.base, styles[variant], isCompact && styles.compact, isDisabled && !isBusy && styles.disabled]}
       >
         {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useLocale } from '@/i18n/useLocale';
 import { GUTTER, RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/usePalette';
@@ -28,7 +28,7 @@ export function Overlay({ kind, title, onClose, footer, children }: Props): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = !useIsWideWindow() && kind === 'sheet';
-  const animationType = useReducedMotion() ? 'none' : 'fade';
+  const animationType = usePrefersReducedMotion() ? 'none' : 'fade';
 
   return (
     <Modal
