@@ -36,6 +36,17 @@ function readBalance(diner: { id: string }) {
   return cluster.readDatabase((db) => db.getValue('SELECT balance_cents FROM accounts WHERE id = ?', diner.id));
 }
 
+/** Answers neither call of `operation` until both have arrived, so that the overlap is certain. */
+function installProviderBarrier(operation: string) {
+  const continuations: (() => void)[] = [];
+  cluster.provider.setInterceptor((request, _response, next) => {
+    if (!request.path.endsWith(operation)) return next();
+    continuations.push(next);
+    if (continuations.length === 2) for (const continueCall of continuations) continueCall();
+  });
+  return { getCallCount: () => continuations.length };
+}
+
 test.each([1, 2])('exactly 10 of 200 diners win 10 seats, with %i server process(es)', async (serverCount) => {
   const { dish, pupils } = await populateSchool({ pupilCount: 200, capacity: 10 });
   const servers = await Promise.all(Array.from({ length: serverCount }, () => cluster.startServer()));
@@ -136,15 +147,20 @@ describe('with two server processes on one file', () => {
     expect(await listCreditedCents(client)).toEqual([2000]);
     expect(await cluster.readDatabase(auditDatabase)).toEqual([]);
   });
-});
 
-/** Answers neither call of `operation` until both have arrived, so that the overlap is certain. */
-function installProviderBarrier(operation: string) {
-  const continuations: (() => void)[] = [];
-  cluster.provider.setInterceptor((request, _response, next) => {
-    if (!request.path.endsWith(operation)) return next();
-    continuations.push(next);
-    if (continuations.length === 2) for (const continueCall of continuations) continueCall();
+  test('a provider error in one, after the other has credited, reports no problem', async () => {
+    const { manager, pupils } = await populateSchool({ pupilCount: 1 });
+    const [first, second] = await startTwoServers();
+    const { checkout } = await payTopUp(cluster.provider, first.createClient(pupils[0]!));
+    cluster.provider.setInterceptor(async (_request, response) => {
+      cluster.provider.setInterceptor(null);
+      await sendNotification(second.url, checkout);
+      response.sendStatus(500);
+    });
+
+    await sendNotification(first.url, checkout);
+
+    expect(await listCreditedCents(first.createClient(pupils[0]!))).toEqual([2000]);
+    expect((await requireOk(first.createClient(manager).get('/office'))).paymentProblems).toEqual([]);
   });
-  return { getCallCount: () => continuations.length };
-}
+});
