@@ -280,6 +280,14 @@ CREATE TRIGGER ledger_entries_refuse_update BEFORE UPDATE ON ledger_entries
 BEGIN SELECT RAISE(ABORT, 'ledger_entries rows cannot be updated'); END;
 CREATE TRIGGER ledger_entries_refuse_delete BEFORE DELETE ON ledger_entries
 BEGIN SELECT RAISE(ABORT, 'ledger_entries rows cannot be deleted'); END;
+-- REPLACE deletes a row that shares any unique key, without firing the delete trigger.
+CREATE TRIGGER ledger_entries_refuse_replace BEFORE INSERT ON ledger_entries
+WHEN EXISTS (SELECT 1 FROM ledger_entries WHERE sequence = NEW.sequence)
+  OR EXISTS (SELECT 1 FROM ledger_entries WHERE id = NEW.id)
+  OR EXISTS (SELECT 1 FROM ledger_entries WHERE reverses_id = NEW.reverses_id)
+  OR (NEW.type = 'booking' AND EXISTS (SELECT 1 FROM ledger_entries WHERE type = 'booking' AND booking_id = NEW.booking_id))
+  OR (NEW.type = 'topup' AND EXISTS (SELECT 1 FROM ledger_entries WHERE type = 'topup' AND payment_id = NEW.payment_id))
+BEGIN SELECT RAISE(ABORT, 'ledger_entries rows cannot be replaced or duplicated'); END;
 
 CREATE TABLE idempotency_keys (
   sequence INTEGER PRIMARY KEY,
