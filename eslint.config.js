@@ -22,7 +22,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           pathGroups: [{ pattern: '{@,@contract}/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',

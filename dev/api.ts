@@ -1,5 +1,6 @@
-import { startDevApi } from './devApi';
 import { waitForStopSignal } from '../server/stopSignal';
+
+import { startDevApi } from './devApi';
 
 async function runDevApi(): Promise<void> {
   const server = await startDevApi(process.env);

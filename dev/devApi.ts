@@ -1,12 +1,13 @@
 import { createServer } from 'node:http';
 
+import { listTeamMembers } from '../server/db/repositories/logins';
+
 import { createControls } from './controls';
 import { startDevServer, type DevServer } from './devServer';
 import { startListening } from './listen';
 import { createMailbox } from './mailbox';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample/people';
 import { createSampleSchool } from './sample/school';
-import { listTeamMembers } from '../server/db/repositories/logins';
 
 function printMailedCode({ to, text }: { to: string; text: string }): void {
   const code = /^(\d{6}|\w{4}-\w{4}-\w{4})$/m.exec(text)?.[0];

@@ -8,19 +8,20 @@ import { pino } from 'pino';
 import type { Instant } from '@contract/rules/calendar';
 import { ROLES } from '@contract/vocabulary';
 
-import { createSettableClock, type SettableClock } from './clock';
-import { startListening, stopListening } from './listen';
-import { createMailbox, type Mailbox } from './mailbox';
-import { attachNetworkGate, type NetworkGate } from './networkGate';
 import { createPhotoFileStore } from '../server/adapters/photoFiles';
 import { createSaferpayProvider } from '../server/adapters/saferpay';
 import { createApp, type App } from '../server/app';
 import type { Dependencies } from '../server/context';
-import { startPaymentStandIn, type PaymentStandIn } from './payments/standIn';
 import { openDatabase } from '../server/db/open';
 import { createImportParser } from '../server/imports/importParser';
 import { sendDueMail } from '../server/mail/delivery';
 import { pushToRoles } from '../server/operations/pushes';
+
+import { createSettableClock, type SettableClock } from './clock';
+import { startListening, stopListening } from './listen';
+import { createMailbox, type Mailbox } from './mailbox';
+import { attachNetworkGate, type NetworkGate } from './networkGate';
+import { startPaymentStandIn, type PaymentStandIn } from './payments/standIn';
 
 const IMPORT_WORKER_FILE = join(__dirname, '../server/imports/importWorker.ts');
 

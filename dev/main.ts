@@ -2,9 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 
-import { startDevApi } from './devApi';
 import { copyBarcodeDecoder, EXPO_CLI, EXPO_ENVIRONMENT } from '../scripts/expo';
 import { waitForStopSignal } from '../server/stopSignal';
+
+import { startDevApi } from './devApi';
 
 function getLanAddress(): string {
   const address = Object.values(networkInterfaces())

@@ -1,7 +1,8 @@
+import type { DishOption } from '../models/menus';
+
 import { getWindowState } from './bookingWindow';
 import type { Instant } from './calendar';
 import { findClosure, type ServiceFacts } from './closures';
-import type { DishOption } from '../models/menus';
 
 type Seats = Pick<DishOption, 'capacity' | 'bookedCount' | 'closureReason'>;
 

@@ -1,6 +1,7 @@
+import type { Booking } from '../models/bookings';
+
 import { addDays, type CalendarDate, type Instant } from './calendar';
 import { getDeadline, getSchoolDate } from './schoolTime';
-import type { Booking } from '../models/bookings';
 
 /** Calendar days, not school days. */
 export const BOOKING_WINDOW_DAYS = 7;

@@ -1,6 +1,7 @@
+import type { Holiday, MenuDay } from '../models/menus';
+
 import { isInRange, type CalendarDate } from './calendar';
 import { isSameClass } from './text';
-import type { Holiday, MenuDay } from '../models/menus';
 
 export type ServiceFacts = {
   date: CalendarDate;

@@ -1,5 +1,6 @@
 import type { DishOption } from '../models/menus';
 import type { Role } from '../vocabulary';
+
 import { isInRange, type CalendarDate, type DateRange } from './calendar';
 
 export type PricedDiner = { role: Role; freeMealPeriods: readonly DateRange[] };

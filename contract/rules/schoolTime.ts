@@ -1,6 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 
 import { memoizeByKey } from '../memoize';
+
 import {
   addDays,
   addMilliseconds,

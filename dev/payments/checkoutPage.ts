@@ -2,8 +2,9 @@ import { Router, type Response } from 'express';
 
 import { FORMATTERS } from '@contract/formatting';
 
-import type { Checkout, ProviderState } from './checkouts';
 import { renderDocument } from '../../server/pages/document';
+
+import type { Checkout, ProviderState } from './checkouts';
 
 const BUTTON_STYLE = 'font:inherit;padding:12px 28px;margin-right:8px';
 

@@ -5,8 +5,9 @@ import { z } from 'zod';
 
 import { addMilliseconds, HOUR_MS } from '@contract/rules/calendar';
 
-import { PROVIDER_ACCOUNT, type Checkout, type ProviderState } from './checkouts';
 import type { Clock } from '../../server/context';
+
+import { PROVIDER_ACCOUNT, type Checkout, type ProviderState } from './checkouts';
 
 const { apiUser, apiPassword, customerId, terminalId } = PROVIDER_ACCOUNT;
 const AUTHORIZATION = `Basic ${Buffer.from(`${apiUser}:${apiPassword}`).toString('base64')}`;

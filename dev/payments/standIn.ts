@@ -5,6 +5,7 @@ import express, { type RequestHandler } from 'express';
 import type { SaferpaySettings } from '../../server/adapters/saferpayTransport';
 import type { Clock } from '../../server/context';
 import { LOOPBACK_HOST, startListening, stopListening } from '../listen';
+
 import { createCheckoutPage } from './checkoutPage';
 import { PROVIDER_ACCOUNT, type ProviderState } from './checkouts';
 import { createProviderApi } from './providerApi';

@@ -21,6 +21,7 @@ import { settlePayment } from '../../server/operations/money/settlement';
 import { startTopUp } from '../../server/operations/money/topUps';
 import { sendSupportMessage } from '../../server/operations/support';
 import type { DevServer } from '../devServer';
+
 import { listSampleDishes } from './dishes';
 import { createSamplePeople, SAMPLE_CARD_NUMBER, type SamplePeople } from './people';
 

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { DAY_MS, type Instant } from '@contract/rules/calendar';
 
 import { getDatabaseFile, getPhotoDirectory } from '../dataFiles';
-import { buildBackupName, listBackups, selectSurplusBackups, type BackupReason } from './catalog';
 import { connectDatabase, hasErrorCode } from '../db/database';
+
+import { buildBackupName, listBackups, selectSurplusBackups, type BackupReason } from './catalog';
 
 /** Holds the instant before which the backup has every write. */
 export const CUT_OFF_FILE_NAME = 'cut-off.txt';

@@ -4,10 +4,11 @@ import { basename, join } from 'node:path';
 import type { Instant } from '@contract/rules/calendar';
 
 import { getDatabaseFile, getPhotoDirectory } from '../dataFiles';
-import { CUT_OFF_FILE_NAME } from './create';
 import { connectDatabase, hasErrorCode } from '../db/database';
 import { checkFormatVersion, openDatabase } from '../db/open';
 import { deleteAllCredentials } from '../db/repositories/logins';
+
+import { CUT_OFF_FILE_NAME } from './create';
 
 export type RestoreResult = { cutOff: Instant; replacedDirectory: string | null };
 

@@ -10,6 +10,7 @@ import { systemClock } from '../context';
 import { getDatabaseFile } from '../dataFiles';
 import { runAudit } from '../operations/office/audit';
 import type { Settings } from '../settings';
+
 import { openServices } from './services';
 
 function requireDatabase(settings: Settings): void {

@@ -1,5 +1,6 @@
 import { runEntryPoint } from '../production';
 import { parseSettings, type Settings } from '../settings';
+
 import { runAuditCommand, runBackupCommand, runRestoreCommand } from './dataCommands';
 import { runInviteCommand, runMailTestCommand, runPaymentTestCommand } from './setupCommands';
 

@@ -7,6 +7,7 @@ import { sendDueMail } from '../mail/delivery';
 import { sendInvitation } from '../operations/accounts/team';
 import { createPaymentProvider } from '../production';
 import type { Settings } from '../settings';
+
 import { openServices } from './services';
 
 export async function runInviteCommand(

@@ -1,6 +1,7 @@
 import type { Language } from '@contract/vocabulary';
 
 import type { CsvRow } from '../csv';
+
 import type { ImportRows } from './parseFile';
 
 const EXAMPLE_PUPIL = ['2027001', 'Léa', 'Weber', '5C2', '4021 775 308'];

@@ -3,9 +3,10 @@ import { promisify } from 'node:util';
 
 import { addMilliseconds, MINUTE_MS } from '@contract/rules/calendar';
 
-import type { Job } from './scheduler';
 import { listBackups } from '../backups/catalog';
 import { saveJobResult } from '../db/repositories/jobResults';
+
+import type { Job } from './scheduler';
 
 type BackupSchedule = { cliFile: string; backupDirectory: string; intervalMinutes: number };
 

@@ -1,7 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@contract/rules/calendar';
 
 import type { Services } from '../context';
-import type { Job } from './scheduler';
 import { sendDueMail } from '../mail/delivery';
 import { markMissedMeals } from '../operations/bookings/missedMeals';
 import { sendBookingReminders } from '../operations/bookings/reminders';
@@ -10,6 +9,8 @@ import { refreshTerminalMethods } from '../operations/money/paymentMethods';
 import { sweepPayments } from '../operations/money/settlement';
 import { runNightlyAudit } from '../operations/office/audit';
 import { pruneExpiredRows } from '../operations/office/pruning';
+
+import type { Job } from './scheduler';
 
 /** In this order: missed meals can pause a standing order, whose bookings make a reminder needless. */
 async function processMeals(services: Services): Promise<void> {

@@ -5,8 +5,9 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS, type Instant } from '@contract/rul
 
 import { RecipientRejectedError } from '../adapters/smtp';
 import type { Services, Transaction } from '../context';
-import { renderMail } from './render';
 import { abandonMail, deleteMail, listDueMail, recordMailAttempt, type QueuedMail } from '../db/repositories/outbox';
+
+import { renderMail } from './render';
 
 const MAX_CONCURRENT_DELIVERIES = 10;
 /** After this, further mail is claimed although a delivery is still waiting for the mail server. */

@@ -3,11 +3,12 @@ import type { Booking } from '@contract/models/bookings';
 import type { Profile } from '@contract/models/people';
 
 import type { Transaction } from '../context';
-import type { FamilyMailTemplate, MailTemplate } from './template';
 import { findRecipient } from '../db/repositories/alerts';
 import { listGuardianIds } from '../db/repositories/links';
 import { insertMail, type Recipient } from '../db/repositories/outbox';
 import { findProfile } from '../db/repositories/people';
+
+import type { FamilyMailTemplate, MailTemplate } from './template';
 
 // Mail is stored with the write that causes it and sent later, so a mail failure never fails the write.
 

@@ -21,6 +21,7 @@ import { queuePersonMail } from '../mail/queue';
 import { supportReplyMail } from '../mail/templates/alerts';
 import { reencodePhoto } from '../photos';
 import { createId } from '../secrets';
+
 import { requireFound } from './access';
 import { commitAttempt } from './attempts';
 import { runOnce } from './idempotency';

@@ -11,6 +11,7 @@ import { getBalance } from '../db/repositories/accounts';
 import { findCaller } from '../db/repositories/logins';
 import { listOwnDiners, requireFamilyMember } from '../operations/access';
 import { hashText } from '../secrets';
+
 import type { RealtimeHub } from './hub';
 
 const MAX_SOCKETS = 20_000;

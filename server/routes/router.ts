@@ -8,6 +8,7 @@ import { Refusal } from '@contract/refusals';
 import { MINUTE_MS } from '@contract/rules/calendar';
 
 import type { FileResult, Services } from '../context';
+
 import type { Handler, PublicHandler } from './handlers';
 import { logRequest } from './requestLog';
 import { authorizeRequest, createBodyReader, parseInput, readIdempotencyKey } from './requests';

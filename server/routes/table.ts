@@ -1,4 +1,3 @@
-import { wrapRead, wrapWrite, type HandlerTable } from './handlers';
 import { getOverview } from '../operations/accounts/overview';
 import { changePassword, requestPasswordReset, resetPassword } from '../operations/accounts/passwordChanges';
 import { changeLanguage, getAlerts, setAlert } from '../operations/accounts/personalSettings';
@@ -68,6 +67,8 @@ import {
   markSupportRead,
   sendSupportMessage,
 } from '../operations/support';
+
+import { wrapRead, wrapWrite, type HandlerTable } from './handlers';
 
 /** An unwrapped operation awaits something, such as a hash or the provider, and opens its own transactions. */
 export const HANDLERS: HandlerTable = {

@@ -1,6 +1,7 @@
-import { getCode, repeatRequest, school } from './harness';
 import { createApiClient } from '../support/apiClient';
 import { PASSWORD, TODAY } from '../support/school';
+
+import { getCode, repeatRequest, school } from './harness';
 
 const email = 'mia@home.test';
 

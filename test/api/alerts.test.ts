@@ -1,6 +1,7 @@
-import { school } from './harness';
 import { buildForm } from '../support/apiClient';
 import { NEXT_WEEK, TODAY, TOMORROW, type Pupil, type User } from '../support/school';
+
+import { school } from './harness';
 
 const SATURDAY = '2027-01-09';
 const SUBJECTS = {

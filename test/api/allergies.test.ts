@@ -1,5 +1,6 @@
-import { getCode, school } from './harness';
 import { TODAY, TOMORROW, type Pupil, type User } from '../support/school';
+
+import { getCode, school } from './harness';
 
 let child: Pupil;
 let parent: User;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { getCode, repeatRequest, school } from './harness';
 import { NEXT_WEEK, TODAY, TOMORROW, type Pupil } from '../support/school';
 import { openSocket } from '../support/socketClient';
+
+import { getCode, repeatRequest, school } from './harness';
 
 let pupil: Pupil;
 beforeEach(async () => (pupil = await school.createPupil()));

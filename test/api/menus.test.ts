@@ -1,5 +1,6 @@
-import { getCode, school } from './harness';
 import { DEFAULT_DISH, NEXT_WEEK, TODAY, TOMORROW, type Pupil } from '../support/school';
+
+import { getCode, school } from './harness';
 
 const JANUARY = '/menus?from=2027-01-01&to=2027-01-31';
 

@@ -1,5 +1,6 @@
-import { getCode, repeatRequest, school } from './harness';
 import { NEXT_WEEK, TODAY, TOMORROW, type Pupil } from '../support/school';
+
+import { getCode, repeatRequest, school } from './harness';
 
 let pupil: Pupil;
 beforeEach(async () => (pupil = await school.createPupil()));

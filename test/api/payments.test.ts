@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getCode, repeatRequest, school } from './harness';
 import { TODAY, TOMORROW, type Pupil } from '../support/school';
+
+import { getCode, repeatRequest, school } from './harness';
 
 let pupil: Pupil;
 beforeEach(async () => (pupil = await school.createPupil({ balanceCents: 0 })));

@@ -1,5 +1,6 @@
-import { getCode, repeatRequest, school } from './harness';
 import type { Pupil, User } from '../support/school';
+
+import { getCode, repeatRequest, school } from './harness';
 
 let pupil: Pupil;
 let parent: User;

@@ -1,6 +1,7 @@
-import { getCode, school } from './harness';
 import { buildForm } from '../support/apiClient';
 import { TODAY, type Pupil, type User } from '../support/school';
+
+import { getCode, school } from './harness';
 
 let pupil: Pupil;
 let parent: User;

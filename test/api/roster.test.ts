@@ -1,6 +1,7 @@
-import { getCode, school } from './harness';
 import { buildForm } from '../support/apiClient';
 import { NEXT_WEEK, TODAY, TOMORROW, type User } from '../support/school';
+
+import { getCode, school } from './harness';
 
 function importRoster(rows: string[], query = '?apply=true') {
   const file = Buffer.from(['student number,first name,last name,class,card number', ...rows].join('\n'));

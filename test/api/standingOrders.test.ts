@@ -1,5 +1,6 @@
-import { school } from './harness';
 import { NEXT_WEEK, TODAY, TOMORROW, type Pupil, type User } from '../support/school';
+
+import { school } from './harness';
 
 let child: Pupil;
 let parent: User;

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 
-import { getCode, school } from './harness';
 import { buildForm } from '../support/apiClient';
 import type { User } from '../support/school';
+
+import { getCode, school } from './harness';
 
 let parent: User;
 beforeEach(async () => (parent = await school.createGuardian([])));

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 import { TODAY, TOMORROW } from '../support/school';
+
+import { getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 
 // Check 10, "Counter serve", is in camera.spec.ts.
 

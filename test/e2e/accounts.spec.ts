@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { PASSWORD } from '../support/school';
+
 import { fillFields, getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 import { submitCode, submitSignIn, submitSignUp, topUpFromWallet } from './flows';
-import { PASSWORD } from '../support/school';
 
 test('a newcomer signs up, tops up, books, cancels and finds it in History', async ({ page, school }) => {
   await school.publishDish();

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getBalance, getButton, getText, openAs, test } from './fixtures';
 import { TODAY, TOMORROW } from '../support/school';
+
+import { getBalance, getButton, getText, openAs, test } from './fixtures';
 
 test('an open screen loses its Cancel button at 08:30', async ({ page, school }) => {
   const pupil = await school.createPupil();

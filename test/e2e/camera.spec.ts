@@ -3,9 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { chromium, expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { collectPageFaults, fillFields, getButton, getText, openAs, test } from './fixtures';
 import { findChromium } from '../support/chromium';
 import { TODAY } from '../support/school';
+
+import { collectPageFaults, fillFields, getButton, getText, openAs, test } from './fixtures';
 
 const WIDTH = 640;
 const HEIGHT = 480;

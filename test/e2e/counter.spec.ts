@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText, openAs, openTab, test } from './fixtures';
 import { TODAY, type Pupil } from '../support/school';
+
+import { getButton, getText, openAs, openTab, test } from './fixtures';
 
 let pupil: Pupil;
 

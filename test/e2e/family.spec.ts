@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { NEXT_WEEK, TOMORROW } from '../support/school';
+
 import { fillFields, getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 import { uploadFile } from './flows';
-import { NEXT_WEEK, TOMORROW } from '../support/school';
 
 async function switchChild(page: Page, name: string) {
   await getButton(page, /switch person$/).click();

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillFields, getButton, getText, openTab } from './fixtures';
 import { PASSWORD } from '../support/school';
+
+import { fillFields, getButton, getText, openTab } from './fixtures';
 
 /** From the sign-in screen to the step that asks for the mailed code. */
 export async function submitSignUp(page: Page, email: string, extraFields: Record<string, string> = {}) {

@@ -3,11 +3,12 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { fillFields, getButton, getText, openTab, test } from './fixtures';
-import { addDish, submitCode, submitSignUp, topUpFromWallet } from './flows';
 import { createInstallation, type Installation } from '../support/installation';
 import { waitUntil } from '../support/processes';
 import { extractCode, PASSWORD } from '../support/school';
+
+import { fillFields, getButton, getText, openTab, test } from './fixtures';
+import { addDish, submitCode, submitSignUp, topUpFromWallet } from './flows';
 
 let installation: Installation;
 

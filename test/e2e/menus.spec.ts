@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { TODAY } from '../support/school';
+
 import { fillFields, getButton, getText, openAs, test } from './fixtures';
 import { addDish, readPrintedHtml } from './flows';
-import { TODAY } from '../support/school';
 
 test('a dish typed with the price 2,9 is published at €2.90', async ({ page, school }) => {
   await openAs(page, school, school.manager, '/menus');

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 import { TODAY, TOMORROW } from '../support/school';
+
+import { getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
 
 function waitUntilCached(page: Page, text: string) {
   return expect.poll(() => page.evaluate(() => sessionStorage.getItem('forschett.cache'))).toContain(text);

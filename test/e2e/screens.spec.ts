@@ -1,12 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { openAs, test } from './fixtures';
-import { TOURS } from './screenTour';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/sample/people';
 import { createSampleSchool } from '../../dev/sample/school';
 import { createApiClient, requireOk } from '../support/apiClient';
 import { TODAY, type School } from '../support/school';
+
+import { openAs, test } from './fixtures';
+import { TOURS } from './screenTour';
 
 const NOW = `${TODAY}T07:45:00+01:00`;
 

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getBalance, getButton, getText, openAs, test } from './fixtures';
 import { TODAY } from '../support/school';
+
+import { getBalance, getButton, getText, openAs, test } from './fixtures';
 
 test.beforeEach(async ({ page, school }) => {
   await openAs(page, school, await school.createPupil(), '/wallet');

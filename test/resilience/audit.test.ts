@@ -1,8 +1,9 @@
-import { createLedgerFixture, createPupils, type RecordIds } from './support/fixtures';
-import { createRowEditor, type RowEditor } from './support/rowEditor';
 import { auditDatabase } from '../../server/operations/office/audit';
 import { requireOk } from '../support/apiClient';
 import { startSchool, TODAY, TOMORROW, type School } from '../support/school';
+
+import { createLedgerFixture, createPupils, type RecordIds } from './support/fixtures';
+import { createRowEditor, type RowEditor } from './support/rowEditor';
 
 let school: School;
 let ids: RecordIds;

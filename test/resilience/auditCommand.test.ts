@@ -1,11 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createLedgerFixture, type RecordIds } from './support/fixtures';
-import { createRowEditor } from './support/rowEditor';
 import { getDatabaseFile } from '../../server/dataFiles';
 import { createInstallation, type Installation } from '../support/installation';
 import { startSchool, type School } from '../support/school';
+
+import { createLedgerFixture, type RecordIds } from './support/fixtures';
+import { createRowEditor } from './support/rowEditor';
 
 let installation: Installation;
 let school: School;

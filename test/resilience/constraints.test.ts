@@ -2,10 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createLedgerFixture, type RecordIds } from './support/fixtures';
-import { createRowEditor, type RowEditor } from './support/rowEditor';
 import { connectDatabase, type Database } from '../../server/db/database';
 import { startSchool } from '../support/school';
+
+import { createLedgerFixture, type RecordIds } from './support/fixtures';
+import { createRowEditor, type RowEditor } from './support/rowEditor';
 
 let directory: string;
 let db: Database;

@@ -1,7 +1,8 @@
-import { createPupils } from './support/fixtures';
-import { startSmtpSchool, type SmtpSchool } from './support/smtpSchool';
 import { waitUntil } from '../support/processes';
 import { TODAY, type Pupil } from '../support/school';
+
+import { createPupils } from './support/fixtures';
+import { startSmtpSchool, type SmtpSchool } from './support/smtpSchool';
 
 const DEAD_ADDRESS = 'nobody@school.test';
 /** More than one delivery batch. */

@@ -1,11 +1,12 @@
-import { createCluster, type Cluster } from './support/cluster';
-import { createPupils } from './support/fixtures';
-import { countOutcomes } from './support/outcomes';
-import { listCreditedCents, payTopUp, sendNotification } from './support/topUps';
 import type { Database } from '../../server/db/database';
 import { auditDatabase } from '../../server/operations/office/audit';
 import type { ApiClient, Reply } from '../support/apiClient';
 import { startSchool, TODAY, TOMORROW, type Pupil, type School } from '../support/school';
+
+import { createCluster, type Cluster } from './support/cluster';
+import { createPupils } from './support/fixtures';
+import { countOutcomes } from './support/outcomes';
+import { listCreditedCents, payTopUp, sendNotification } from './support/topUps';
 
 const PUPIL_COUNT = 60;
 const BOOKED_STATE = { balanceCents: 1550, bookingCount: 1, chargeCount: 1, keyCount: 1 };

@@ -2,12 +2,13 @@ import type { Socket } from 'node:net';
 
 import { addMilliseconds, HOUR_MS } from '@contract/rules/calendar';
 
+import { requireOk } from '../support/apiClient';
+import { waitUntil } from '../support/processes';
+
 import { expectCanteenToWork } from './support/canteenVisit';
 import { IS_FULL_SIZE } from './support/proofSize';
 import type { SmtpFault } from './support/smtpProxy';
 import { startSmtpSchool, type SmtpSchool } from './support/smtpSchool';
-import { requireOk } from '../support/apiClient';
-import { waitUntil } from '../support/processes';
 
 const refuseService: SmtpFault = (socket) => socket.end('421 Service not available\r\n');
 

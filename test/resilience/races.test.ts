@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { auditDatabase } from '../../server/operations/office/audit';
+import { requireOk } from '../support/apiClient';
+import { TODAY } from '../support/school';
+
 import { createCluster, type Cluster } from './support/cluster';
 import { createPupils } from './support/fixtures';
 import { countOutcomes } from './support/outcomes';
 import { IS_FULL_SIZE } from './support/proofSize';
 import { getPaymentStatus, listCreditedCents, payTopUp, sendNotification } from './support/topUps';
-import { auditDatabase } from '../../server/operations/office/audit';
-import { requireOk } from '../support/apiClient';
-import { TODAY } from '../support/school';
 
 /** Two requests overlap only by chance, so each race of two is repeated with this many pupils. */
 const ROUND_COUNT = IS_FULL_SIZE ? 200 : 25;

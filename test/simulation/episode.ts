@@ -1,3 +1,5 @@
+import { auditDatabase } from '../../server/operations/office/audit';
+
 import { createClient } from './client';
 import { setClock } from './clockJumps';
 import { assertMatch, assertSameState } from './comparison';
@@ -15,7 +17,6 @@ import { COUNTER_GENERATORS } from './requests/counter';
 import { MENU_GENERATORS } from './requests/menus';
 import { MONEY_GENERATORS } from './requests/money';
 import { PEOPLE_GENERATORS } from './requests/people';
-import { auditDatabase } from '../../server/operations/office/audit';
 
 /** An operation is one new request. Retries, clock jumps and job runs come on top. */
 const OPERATIONS_PER_EPISODE = 10_000;

@@ -5,7 +5,6 @@ import type { Endpoint } from '@contract/endpoint';
 import { ENDPOINTS, type EndpointName } from '@contract/endpoints';
 import { Refusal } from '@contract/refusals';
 
-import { createProviderStandIn } from './provider';
 import { createSettableClock } from '../../dev/clock';
 import { createApp } from '../../server/app';
 import type { Actor, Dependencies } from '../../server/context';
@@ -13,6 +12,8 @@ import { openDatabase } from '../../server/db/open';
 import type { Handler, PublicHandler } from '../../server/routes/handlers';
 import { parseInput, readIdempotencyKey } from '../../server/routes/requests';
 import { HANDLERS } from '../../server/routes/table';
+
+import { createProviderStandIn } from './provider';
 
 /** `code` is `ok` or a refusal code. The body of a refusal is its details. */
 export type Answer = { code: string; body: any };

@@ -1,6 +1,7 @@
+import { createTestPerson } from '../../dev/people';
+
 import type { Context } from './context';
 import type { Model, Person } from './model/state';
-import { createTestPerson } from '../../dev/people';
 
 export const CLASS_NAMES = ['5C2', '6G1', '7P3'];
 const FAMILY_COUNT = 14;

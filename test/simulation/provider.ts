@@ -1,6 +1,3 @@
-import { CHECKOUT_LINK_LIFETIME_MS } from './model/payments';
-import type { CheckoutState, ProviderFault } from './model/state';
-import { DAY_MS, formatInstant } from './model/time';
 import {
   getOrderId,
   type CheckoutRequest,
@@ -8,6 +5,10 @@ import {
   type ProviderState,
 } from '../../server/adapters/paymentProvider';
 import type { Clock } from '../../server/context';
+
+import { CHECKOUT_LINK_LIFETIME_MS } from './model/payments';
+import type { CheckoutState, ProviderFault } from './model/state';
+import { DAY_MS, formatInstant } from './model/time';
 
 const TOKEN_LIFETIME_MS = DAY_MS;
 

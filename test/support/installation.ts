@@ -4,11 +4,12 @@ import { join, resolve } from 'node:path';
 
 import type { SMTPServerOptions } from 'smtp-server';
 
-import { findFreePort, startProcess, waitForHealth } from './processes';
-import { startSmtpInbox } from './smtpInbox';
 import { startPaymentStandIn } from '../../dev/payments/standIn';
 import { buildServer } from '../../scripts/buildServer';
 import { systemClock } from '../../server/context';
+
+import { findFreePort, startProcess, waitForHealth } from './processes';
+import { startSmtpInbox } from './smtpInbox';
 
 function installServerOnly(directory: string) {
   buildServer(join(directory, 'dist/server'));

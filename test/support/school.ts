@@ -1,8 +1,9 @@
 import { pino } from 'pino';
 
-import { createApiClient, requireOk } from './apiClient';
 import { startDevServer, type DevServerOptions } from '../../dev/devServer';
 import { createTestPerson } from '../../dev/people';
+
+import { createApiClient, requireOk } from './apiClient';
 
 /** A Thursday. */
 export const TODAY = '2027-01-07';

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@contract/rules/calendar';
 import type { AlertKind } from '@contract/vocabulary';
 
 import type { Database } from '../database';
+
 import type { Recipient } from './outbox';
 import { PROFILE_COLUMNS } from './people';
 

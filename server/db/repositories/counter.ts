@@ -4,6 +4,7 @@ import type { CalendarDate } from '@contract/rules/calendar';
 import type { Allergen } from '@contract/vocabulary';
 
 import type { Database } from '../database';
+
 import { encodeSearchWords, MATCHES_WORDS } from './people';
 
 const MAX_SEARCH_RESULTS = 20;

@@ -3,6 +3,7 @@ import type { Profile } from '@contract/models/people';
 import type { Instant } from '@contract/rules/calendar';
 
 import type { Database } from '../database';
+
 import { PROFILE_COLUMNS, SELECT_PERSON } from './people';
 
 export function insertLink(

@@ -1,6 +1,7 @@
 import type { Instant } from '@contract/rules/calendar';
 
 import type { Database } from '../database';
+
 import type { StoredCode } from './mailCodes';
 
 export type PupilCodeKind = 'claim' | 'link';

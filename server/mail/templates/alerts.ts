@@ -3,6 +3,7 @@ import type { CalendarDate } from '@contract/rules/calendar';
 import { DEADLINE_TIME } from '@contract/rules/schoolTime';
 
 import type { FamilyMailTemplate, MailTemplate } from '../template';
+
 import { describeMeal } from './bookings';
 
 export const lowBalanceMail: FamilyMailTemplate<{ balanceCents: number; thresholdCents: number }> = {

@@ -3,6 +3,7 @@ import { DEADLINE_TIME } from '@contract/rules/schoolTime';
 import type { Allergen } from '@contract/vocabulary';
 
 import type { FamilyMailTemplate } from '../template';
+
 import { describeMeal } from './bookings';
 
 // These concern safety or money, so they have no switch.

@@ -10,6 +10,7 @@ import { passwordChangedMail, passwordResetMail } from '../../mail/templates/acc
 import { hashPassword, verifyPassword } from '../../passwords';
 import { requireFound } from '../access';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
+
 import { isCodeValid, issueMailCode } from './mailCodes';
 import { endSessions, startSession } from './sessions';
 

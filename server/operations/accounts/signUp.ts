@@ -2,8 +2,6 @@ import type { Input, Output } from '@contract/endpoints';
 import type { Session } from '@contract/endpoints/auth';
 import { Refusal } from '@contract/refusals';
 
-import { isCodeValid, issueMailCode } from './mailCodes';
-import { startSession } from './sessions';
 import type { Services, Transaction } from '../../context';
 import { findRecipient } from '../../db/repositories/alerts';
 import { findLoginByEmail, insertLogin } from '../../db/repositories/logins';
@@ -24,6 +22,9 @@ import { hashCode } from '../../secrets';
 import { requireFound } from '../access';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
 import { createPerson } from '../people/people';
+
+import { isCodeValid, issueMailCode } from './mailCodes';
+import { startSession } from './sessions';
 
 export async function signUp(services: Services, input: Input<'signUp'>): Promise<Output<'signUp'>> {
   const { email, role, firstName, lastName, language } = input;

@@ -4,8 +4,6 @@ import type { Session } from '@contract/endpoints/auth';
 import { Refusal } from '@contract/refusals';
 import { addMilliseconds, DAY_MS } from '@contract/rules/calendar';
 
-import { isCodeValid } from './mailCodes';
-import { endSessions, startSession } from './sessions';
 import type { Actor, Reader, Services, Transaction } from '../../context';
 import { deleteLogin, findLoginByEmail, insertLogin, listTeamMembers } from '../../db/repositories/logins';
 import {
@@ -24,6 +22,9 @@ import { requireFound } from '../access';
 import { logActivity } from '../activityLog';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
 import { createPerson } from '../people/people';
+
+import { isCodeValid } from './mailCodes';
+import { endSessions, startSession } from './sessions';
 
 const INVITATION_LIFETIME_DAYS = 7;
 

@@ -19,6 +19,7 @@ import { createBookingReference, createId } from '../../secrets';
 import { requireFound } from '../access';
 import { postEntry } from '../money/ledger';
 import { pushToRoles } from '../pushes';
+
 import { requireAllergensAccepted } from './allergyGuard';
 
 type Booker = Pick<Booking, 'bookedById' | 'source'>;

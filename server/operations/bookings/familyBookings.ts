@@ -13,6 +13,7 @@ import { listRecordIds } from '../../db/repositories/people';
 import { queueFamilyMail } from '../../mail/queue';
 import { bookingCancelledMail, bookingConfirmedMail } from '../../mail/templates/bookings';
 import { requireFound, requireOwnDiner, requireVisibleDiner } from '../access';
+
 import { bookDish, releaseBooking } from './booking';
 
 export function createBooking(tx: Transaction, actor: Actor, input: Input<'createBooking'>): BookingResult {

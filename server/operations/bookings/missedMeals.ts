@@ -8,6 +8,7 @@ import { queueBookingMail } from '../../mail/queue';
 import { missedMealMail } from '../../mail/templates/alerts';
 import { JOB_BATCH_SIZE, writeInBatches } from '../batches';
 import { pushToFamily, pushToRoles } from '../pushes';
+
 import { pauseAfterMissedMeals } from './standingOrders';
 
 export function markMealMissed(tx: Transaction, booking: Booking): void {

@@ -9,6 +9,7 @@ import { queueBookingMail } from '../../mail/queue';
 import { mealRefundedMail } from '../../mail/templates/menuChanges';
 import { requireFound } from '../access';
 import { logActivity } from '../activityLog';
+
 import { releaseBooking } from './booking';
 
 // The 08:30 deadline binds diners, not the canteen.

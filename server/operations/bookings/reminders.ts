@@ -7,6 +7,7 @@ import { listLiveBookingsFrom } from '../../db/repositories/bookings';
 import { queueFamilyMail } from '../../mail/queue';
 import { nothingBookedMail } from '../../mail/templates/alerts';
 import { JOB_BATCH_SIZE, writeInBatches } from '../batches';
+
 import { listOpenDays, readWindowMenus } from './openDays';
 
 /** Friday is the first day on which all of the next week can be booked. */

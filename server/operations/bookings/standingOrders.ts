@@ -29,6 +29,7 @@ import {
 import { requireFound } from '../access';
 import { JOB_BATCH_SIZE, writeInBatches } from '../batches';
 import { pushToFamily } from '../pushes';
+
 import { bookDish } from './booking';
 import { listOpenDays, readWindowMenus, type WindowMenus } from './openDays';
 

@@ -19,6 +19,7 @@ import { normalizeCode } from '../../secrets';
 import { requireFound } from '../access';
 import { markMealMissed } from '../bookings/missedMeals';
 import { pushToFamily, pushToRoles } from '../pushes';
+
 import { requireCardHolder } from './cardHolder';
 
 function createMealRefusal({ db }: Reader, code: RefusalCode, booking: Booking): Refusal {

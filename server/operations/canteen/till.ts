@@ -3,13 +3,14 @@ import { Refusal } from '@contract/refusals';
 import type { Instant, InstantRange } from '@contract/rules/calendar';
 import { getInstantRange, getSchoolDate } from '@contract/rules/schoolTime';
 
-import { getDinerLabel, requireCardHolder } from './cardHolder';
 import type { Actor, Reader, Transaction } from '../../context';
 import { getAccount } from '../../db/repositories/accounts';
 import { findEntry, isEntryReversed, listSalesInRange, sumSpending } from '../../db/repositories/ledger';
 import { getCurrentRecordId, listRecordIds } from '../../db/repositories/people';
 import { logActivity } from '../activityLog';
 import { postEntry } from '../money/ledger';
+
+import { getDinerLabel, requireCardHolder } from './cardHolder';
 
 function getTodayRange(now: Instant): InstantRange {
   const today = getSchoolDate(now);

@@ -3,10 +3,11 @@ import { dateSchema } from '@contract/fields';
 import { Refusal } from '@contract/refusals';
 import { addDays, countDaysBetween, type CalendarDate } from '@contract/rules/calendar';
 
-import { saveMenuDay } from './menuEditing';
 import type { Actor, Transaction } from '../../context';
 import { listHolidaysInRange } from '../../db/repositories/closures';
 import { findMenuDay, listMenuDays } from '../../db/repositories/menus';
+
+import { saveMenuDay } from './menuEditing';
 
 function isFreeForCopy({ db }: Transaction, date: CalendarDate): boolean {
   const day = findMenuDay(db, date);

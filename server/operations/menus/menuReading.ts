@@ -4,6 +4,7 @@ import type { MenuDay } from '@contract/models/menus';
 import { normalizeText } from '@contract/rules/text';
 
 import type { Actor, Reader } from '../../context';
+import { createReadCache } from '../../db/readCache';
 import { listHolidaysInRange } from '../../db/repositories/closures';
 import { listDistinctDishes, listMenuDays } from '../../db/repositories/menus';
 
@@ -13,9 +14,15 @@ function hideDraft(day: MenuDay): MenuDay[] {
   return day.closureReason === null ? [] : [{ ...day, options: [] }];
 }
 
+// Everyone asks for the same week.
+const readCachedMenus = createReadCache<Output<'listMenus'>>();
+
 export function listMenus({ db }: Reader, actor: Actor, range: Input<'listMenus'>): Output<'listMenus'> {
-  const days = listMenuDays(db, range);
-  return { days: actor.role === 'manager' ? days : days.flatMap(hideDraft), holidays: listHolidaysInRange(db, range) };
+  const menus = readCachedMenus(db, range.from + range.to, () => ({
+    days: listMenuDays(db, range),
+    holidays: listHolidaysInRange(db, range),
+  }));
+  return actor.role === 'manager' ? menus : { ...menus, days: menus.days.flatMap(hideDraft) };
 }
 
 export function searchDishes({ db }: Reader, _actor: Actor, { query }: Input<'searchDishes'>): Output<'searchDishes'> {

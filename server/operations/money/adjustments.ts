@@ -7,6 +7,7 @@ import { getBalance } from '../../db/repositories/accounts';
 import { listSiblings } from '../../db/repositories/links';
 import { requireVisibleDiner } from '../access';
 import { logActivity } from '../activityLog';
+
 import { postEntry, postTransfer } from './ledger';
 
 export function adjustBalance(

@@ -10,6 +10,7 @@ import { renderReturnPage } from '../../pages/checkoutReturn';
 import { hashText } from '../../secrets';
 import { requireFound } from '../access';
 import { commitAttempt } from '../attempts';
+
 import { settlePayment } from './settlement';
 
 /** The provider expects an answer within 10 s. Settlement continues after this timeout. */

@@ -7,6 +7,7 @@ import type { Services, Transaction } from '../../context';
 import { findPayment, listDuePaymentIds, savePaymentState, type StoredPayment } from '../../db/repositories/payments';
 import { requireFound } from '../access';
 import { pushToPerson } from '../pushes';
+
 import { postEntry } from './ledger';
 import { getExpiry, getNextRetry, getNextRoutineCheck } from './paymentSchedule';
 

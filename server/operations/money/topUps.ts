@@ -10,6 +10,7 @@ import { createId, createToken, hashText } from '../../secrets';
 import { requireFound, requireOwnDiner } from '../access';
 import { commitAttempt } from '../attempts';
 import { findEarlierResult, runOnce } from '../idempotency';
+
 import { listOfferedMethods } from './paymentMethods';
 import { getExpiry } from './paymentSchedule';
 

@@ -11,6 +11,7 @@ import { listWalletRows, sumSpending } from '../../db/repositories/ledger';
 import { listPendingPayments } from '../../db/repositories/payments';
 import { listRecordIds } from '../../db/repositories/people';
 import { requireVisibleDiner } from '../access';
+
 import { listOfferedMethods } from './paymentMethods';
 
 /** Hides how somebody else paid: guardians never see each other's payment details. */

@@ -4,12 +4,13 @@ import { dishInputSchema, type DishInput } from '@contract/endpoints/menus';
 import type { MenuDay } from '@contract/models/menus';
 import type { CalendarDate } from '@contract/rules/calendar';
 
-import { requireFile, requireNoProblems } from './importSupport';
 import type { Actor, RequestExtras, Services } from '../../context';
 import type { Database } from '../../db/database';
 import { findMenuDay } from '../../db/repositories/menus';
 import { logActivity } from '../activityLog';
 import { saveMenuDay } from '../menus/menuEditing';
+
+import { requireFile, requireNoProblems } from './importSupport';
 
 type DaySummary = Output<'importMenus'>['days'][number];
 type PlannedDay = DaySummary & { serviceOpen: boolean; options: DishInput[] };

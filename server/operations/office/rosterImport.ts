@@ -13,6 +13,7 @@ import { logActivity } from '../activityLog';
 import { issueCard } from '../people/cards';
 import { createPerson, markPupilLeft } from '../people/people';
 import { pushToFamily } from '../pushes';
+
 import { requireFile, requireNoProblems } from './importSupport';
 
 type PlannedChange = { change: RosterChange; pupil: Person | undefined };

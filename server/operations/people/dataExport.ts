@@ -3,7 +3,6 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Input } from '@contract/endpoints';
 import { DINER_ROLES } from '@contract/vocabulary';
 
-import { getPreferences } from './preferences';
 import type { Actor, FileResult, Services } from '../../context';
 import type { Page } from '../../db/paging';
 import { getBalance } from '../../db/repositories/accounts';
@@ -19,6 +18,8 @@ import { listMessages } from '../../db/repositories/support';
 import { requireVisiblePerson } from '../access';
 import { commitAttempt } from '../attempts';
 import { listWalletEntries } from '../money/wallet';
+
+import { getPreferences } from './preferences';
 
 async function readAllPages<Row>(readPage: (cursor: string | null) => Page<Row>): Promise<Row[]> {
   let page = readPage(null);

@@ -14,6 +14,7 @@ import { listThreadPhotoPaths } from '../../db/repositories/support';
 import { requireFamilyMember, requireFound } from '../access';
 import { endSessions } from '../accounts/sessions';
 import { logActivity } from '../activityLog';
+
 import { removeLink } from './guardians';
 
 export function getClosureRequest(

@@ -17,6 +17,7 @@ import { logActivity } from '../activityLog';
 import { commitAttempt, resetAttempts } from '../attempts';
 import { endStandingOrder } from '../bookings/standingOrders';
 import { pushToPerson } from '../pushes';
+
 import { getPupilCodeExpiry, issuePupilCode } from './pupilCodes';
 
 export function issueLinkCode(tx: Transaction, actor: Actor, { id }: Input<'issueLinkCode'>): Output<'issueLinkCode'> {

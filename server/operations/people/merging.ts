@@ -21,6 +21,7 @@ import { releaseBooking } from '../bookings/booking';
 import { endStandingOrder } from '../bookings/standingOrders';
 import { postTransfer } from '../money/ledger';
 import { pushToFamily } from '../pushes';
+
 import { blockActiveCard } from './cards';
 
 // The source is the record that a pupil made by signing up. The target is their record on the roster.

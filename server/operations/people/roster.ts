@@ -6,6 +6,7 @@ import type { Actor, Reader, Transaction } from '../../context';
 import { listNumberedPupils, listSchoolClasses } from '../../db/repositories/people';
 import { deletePupilCodes } from '../../db/repositories/pupilCodes';
 import { logActivity } from '../activityLog';
+
 import { replaceCard } from './cards';
 import { createPerson } from './people';
 import { getPupilCodeExpiry, issuePupilCode } from './pupilCodes';

@@ -1,6 +1,7 @@
-import { payTopUp, sendNotification } from './topUps';
 import { requireOk } from '../../support/apiClient';
 import type { School } from '../../support/school';
+
+import { payTopUp, sendNotification } from './topUps';
 
 export function createPupils(school: School, pupilCount: number, balanceCents = 2000) {
   return Promise.all(Array.from({ length: pupilCount }, () => school.createPupil({ balanceCents })));

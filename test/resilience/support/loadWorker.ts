@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ServerProcess } from './cluster';
-import { createRandom } from './random';
-import { payCheckout, sendNotification } from './topUps';
 import type { PaymentStandIn } from '../../../dev/payments/standIn';
 import type { Database } from '../../../server/db/database';
 import { requireOk } from '../../support/apiClient';
 import type { Pupil, User } from '../../support/school';
+
+import type { ServerProcess } from './cluster';
+import { createRandom } from './random';
+import { payCheckout, sendNotification } from './topUps';
 
 export const OPENING_BALANCE_CENTS = 100_000;
 

@@ -1,10 +1,11 @@
 import type { SMTPServerOptions } from 'smtp-server';
 
-import { startSmtpProxy } from './smtpProxy';
 import { createSmtpSender } from '../../../server/adapters/smtp';
 import { requireOk } from '../../support/apiClient';
 import { startSchool } from '../../support/school';
 import { startSmtpInbox } from '../../support/smtpInbox';
+
+import { startSmtpProxy } from './smtpProxy';
 
 /** A school whose mail goes through the real SMTP adapter. */
 export async function startSmtpSchool(inboxOptions: SMTPServerOptions = {}) {

@@ -1,5 +1,4 @@
 import type { Context, RequestGenerator, WeightedGenerators } from '../context';
-import { ALLERGENS, pickActor, pickBooking, pickDay, pickDiner } from './selection';
 import {
   bookWeek,
   cancelBooking,
@@ -10,6 +9,8 @@ import {
   type Choice,
 } from '../model/bookings';
 import type { Person } from '../model/state';
+
+import { ALLERGENS, pickActor, pickBooking, pickDay, pickDiner } from './selection';
 
 function pickChoice(context: Context, diner: Person, day = pickDay(context)): Choice | undefined {
   const { random } = context;

@@ -1,7 +1,8 @@
 import type { Context, RequestGenerator, WeightedGenerators } from '../context';
-import { pickBooking, pickDay, pickDebitCents } from './selection';
 import { chargeSale, scanCard, scanPass, serveBooking, undoServe, voidSale } from '../model/counter';
 import { getDay } from '../model/menus';
+
+import { pickBooking, pickDay, pickDebitCents } from './selection';
 
 const UNKNOWN_CARD_NUMBER = '9999999999';
 const MAX_SALE_CENTS = 20_000;

@@ -1,5 +1,4 @@
 import type { Context, RequestGenerator, WeightedGenerators } from '../context';
-import { ALLERGENS, pickDateRange, pickDay } from './selection';
 import { countSeatsTaken } from '../model/bookings';
 import {
   closeService,
@@ -14,6 +13,8 @@ import {
 import type { MenuDay } from '../model/state';
 import { addDays } from '../model/time';
 import { CLASS_NAMES } from '../population';
+
+import { ALLERGENS, pickDateRange, pickDay } from './selection';
 
 /** Today to day 8. */
 function listUpcomingDays({ model }: Context) {

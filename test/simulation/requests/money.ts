@@ -1,7 +1,8 @@
 import type { RequestGenerator, WeightedGenerators } from '../context';
-import { pickActor, pickDebitCents, pickDiner } from './selection';
 import { adjustBalance, transferBalance } from '../model/adjustments';
 import { settlePayment, startTopUp, validateTopUp } from '../model/payments';
+
+import { pickActor, pickDebitCents, pickDiner } from './selection';
 
 const generateTopUp: RequestGenerator = (context) => {
   const { model, random } = context;

@@ -1,5 +1,4 @@
 import type { Context, RequestGenerator, WeightedGenerators } from '../context';
-import { ALLERGENS, pickActor, pickDateRange, pickDiner } from './selection';
 import { claimRosterRecord, isMergeSource, isMergeTarget, joinRecords } from '../model/merging';
 import {
   blockCard,
@@ -12,6 +11,8 @@ import {
   unlinkChild,
 } from '../model/people';
 import { setStandingOrder } from '../model/standingOrders';
+
+import { ALLERGENS, pickActor, pickDateRange, pickDiner } from './selection';
 
 const generateAllergyEdit: RequestGenerator = (context) => {
   const diner = pickDiner(context);
