@@ -11,9 +11,9 @@ export function copyBarcodeDecoder(): void {
   cpSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'), 'public/zxing_reader.wasm');
 }
 
-export function exportApp(exportArguments: string[], environment: Record<string, string> = {}): void {
+export function exportApp(exportArguments: string[]): void {
   execFileSync(process.execPath, [EXPO_CLI, 'export', ...exportArguments], {
     stdio: 'inherit',
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
 }
