@@ -42,6 +42,7 @@ export const REFUSALS = {
   invalid_link: [400, 'The student number or link code is wrong or has expired'],
   already_linked: [409, 'This child is already linked'],
   guardian_only: [403, 'Only a guardian can change this'],
+  allergies_changed: [409, 'Someone else has changed the allergies'],
   pupils_only: [409, 'This applies only to pupils'],
   pupil_left: [409, 'This pupil has left the school'],
   student_number_taken: [409, 'Another pupil has this student number'],

@@ -43,6 +43,7 @@ export function createApp(dependencies: Dependencies, extraJobs: Job[] = []): Ap
   const services: Services = {
     ...dependencies,
     startedAt: dependencies.clock.getNow(),
+    failingJobs: new Set(),
     runWrite: createWriteRunner(dependencies, hub),
     runExclusive: createKeyedQueue(),
     shutdownSignal: shutdown.signal,

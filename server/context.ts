@@ -52,6 +52,8 @@ export type RunWrite = <Result>(work: (tx: Transaction) => Result) => Promise<Re
 
 export type Services = Dependencies & {
   startedAt: Instant;
+  /** The names of jobs whose latest run threw. */
+  failingJobs: Set<string>;
   runWrite: RunWrite;
   /** Serialises work per key within this process. */
   runExclusive: KeyedQueue;

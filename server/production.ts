@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Logger } from 'pino';
@@ -7,6 +7,7 @@ import type { PaymentProvider } from './adapters/paymentProvider';
 import { createPhotoFileStore } from './adapters/photoFiles';
 import { createSaferpayProvider } from './adapters/saferpay';
 import { createSmtpSender } from './adapters/smtp';
+import { listBackups } from './backups/catalog';
 import { createBackup } from './backups/create';
 import { systemClock, type Dependencies } from './context';
 import { getDatabaseFile, getPhotoDirectory } from './dataFiles';
@@ -26,10 +27,16 @@ export function createPaymentProvider(settings: Settings): PaymentProvider {
 
 /** The real adapters, for the server and the operator commands. Paths are relative to the built bundle. */
 export async function createProductionDependencies(settings: Settings, logger: Logger): Promise<Dependencies> {
+  // An empty database would be backed up at once, and thinning would then delete the good backups.
+  if (!existsSync(getDatabaseFile(settings.DATA_DIR)) && listBackups(settings.BACKUP_DIR).length > 0) {
+    throw new Error(
+      'DATA_DIR has no database, but BACKUP_DIR has backups. Run `npm run admin -- restore latest`, or choose an empty BACKUP_DIR for a new school.',
+    );
+  }
   mkdirSync(settings.DATA_DIR, { recursive: true });
-  const db = await openDatabase(getDatabaseFile(settings.DATA_DIR), {
-    beforeMigration: () => createBackup(settings.DATA_DIR, settings.BACKUP_DIR, systemClock.getNow(), 'migration'),
-  });
+  const db = await openDatabase(getDatabaseFile(settings.DATA_DIR), () =>
+    createBackup(settings.DATA_DIR, settings.BACKUP_DIR, systemClock.getNow(), 'migration'),
+  );
   return {
     db,
     logger,

@@ -20,12 +20,12 @@ export function createToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export function createMailCode(): string {
+export function createSixDigitCode(): string {
   return createRandomText('0123456789', 6);
 }
 
-/** `XXXX-XXXX-XXXX`, 59 bits: for codes that live for days. */
-export function createPrintedCode(): string {
+/** `XXXX-XXXX-XXXX`, 59 bits: for codes that live for days or open an existing account. */
+export function createLongCode(): string {
   return Array.from({ length: 3 }, () => createRandomText(READABLE_ALPHABET, 4)).join('-');
 }
 

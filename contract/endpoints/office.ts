@@ -18,7 +18,7 @@ const paymentProblemSchema = z.object({
   dinerName: z.string(),
   amountCents: z.int(),
   orderId: z.string(),
-  problem: z.enum(['mismatch', 'unconfirmed']),
+  problem: z.enum(['mismatch', 'unconfirmed', 'paidAfterDismissal']),
   createdAt: instantSchema,
 });
 export type PaymentProblem = z.infer<typeof paymentProblemSchema>;
@@ -61,6 +61,7 @@ export const ACTIVITY_ACTIONS = [
   'pupilAdded',
   'personEdited',
   'preferencesChanged',
+  'loginRemoved',
   'recordsJoined',
   'personErased',
   'rosterImported',
@@ -96,13 +97,13 @@ export const officeEndpoints = {
     method: 'GET',
     path: '/office',
     access: 'manager',
-    summary: 'What needs a person: payments, failing mail, the audit, backups and closure requests.',
+    summary: 'What needs a person: payments, failing mail, the audit, failing jobs and closure requests.',
     input: emptySchema,
     output: z.object({
       paymentProblems: z.array(paymentProblemSchema),
       mailProblems: z.array(mailProblemSchema),
       audit: auditResultSchema.nullable(),
-      hasBackupFailed: z.boolean(),
+      failingJobs: z.array(z.string()),
       closureRequestCount: z.int(),
     }),
   }),

@@ -46,10 +46,10 @@ export const preferenceEndpoints = {
     path: '/diners/:id/preferences',
     access: 'member',
     summary:
-      "Sending `allergens` records the caller's consent to storing them. Sending `standingWeekdays` resumes a paused order and books the open days at once.",
-    input: settableSchema.partial().extend({ id: idSchema }),
+      "Sending `allergens` records the caller's consent to storing them; `expectedAllergens` is the list that the edit started from. Sending `standingWeekdays` resumes a paused order and books the open days at once.",
+    input: settableSchema.partial().extend({ id: idSchema, expectedAllergens: allergenListSchema.optional() }),
     output: z.object({ preferences: preferencesSchema }),
-    refusals: ['guardian_only', 'pupil_left'],
+    refusals: ['guardian_only', 'pupil_left', 'allergies_changed'],
     idempotent: true,
   }),
   changeLanguage: defineEndpoint({

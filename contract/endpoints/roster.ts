@@ -6,6 +6,7 @@ import {
   classNameSchema,
   codeSchema,
   emptySchema,
+  idInputSchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -67,6 +68,15 @@ export const rosterEndpoints = {
     input: z.object({ claimCode: codeSchema }),
     output: profileResultSchema,
     refusals: ['invalid_claim_code', 'cannot_merge'],
+  }),
+  removePupilLogin: defineEndpoint({
+    method: 'DELETE',
+    path: '/diners/:id/login',
+    access: 'manager',
+    summary: "Ends a pupil's login and sessions, so that a new letter can be issued. The record stays.",
+    input: idInputSchema,
+    output: emptySchema,
+    refusals: ['pupils_only'],
   }),
   joinRecords: defineEndpoint({
     method: 'POST',

@@ -15,7 +15,7 @@ import {
 } from '../fields';
 import { MAX_ADJUSTMENT_CENTS, MAX_TOP_UP_CENTS, MIN_TOP_UP_CENTS, TOP_UP_STEP_CENTS } from '../limits';
 import { balanceSchema, ledgerEntrySchema } from '../models/ledger';
-import { ADJUSTMENT_KINDS, PAYMENT_METHODS, type AdjustmentKind } from '../vocabulary';
+import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../vocabulary';
 
 const paymentSchema = z.object({
   id: idSchema,
@@ -37,11 +37,6 @@ export type WalletEntry = z.infer<typeof walletEntrySchema>;
 
 const entryResultSchema = z.object({ transaction: ledgerEntrySchema, ...balanceSchema.shape });
 export type EntryResult = z.infer<typeof entryResultSchema>;
-
-function hasSignOfKind({ kind, amountCents }: { kind: AdjustmentKind; amountCents: number }): boolean {
-  if (kind === 'correction') return amountCents !== 0;
-  return kind === 'cash' ? amountCents > 0 : amountCents < 0;
-}
 
 export const walletEndpoints = {
   getWallet: defineEndpoint({
@@ -103,7 +98,7 @@ export const walletEndpoints = {
     path: '/diners/:id/adjustments',
     access: 'manager',
     summary:
-      '`amountCents` is signed: positive for cash, negative for a payout or chargeback. A chargeback takes what is there and records the shortfall.',
+      'Cash credits and a correction follows its sign. A payout or chargeback debits, whatever the sign. A chargeback takes what is there and records the shortfall.',
     input: z
       .object({
         id: idSchema,
@@ -111,9 +106,9 @@ export const walletEndpoints = {
         kind: z.enum(ADJUSTMENT_KINDS),
         reason: reasonSchema,
       })
-      .refine(hasSignOfKind, {
+      .refine(({ kind, amountCents }) => (kind === 'cash' ? amountCents > 0 : amountCents !== 0), {
         path: ['amountCents'],
-        message: 'must be positive for cash, negative for payout and chargeback, and not 0',
+        message: 'must not be 0, and must be positive for cash',
       }),
     output: entryResultSchema,
     refusals: ['insufficient_balance'],

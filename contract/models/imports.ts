@@ -18,6 +18,8 @@ export const IMPORT_PROBLEMS = {
   value_invalid: 'The text is too long or holds control characters. Shorten or retype it.',
   number_shortened:
     'A spreadsheet has shortened this number or dropped its leading zeros. Format the column as text and enter it again.',
+  number_reused:
+    "This number belongs to a leaver with another name. Use a new number, or erase the leaver's record first.",
   card_invalid: 'A card number has 10 digits.',
   card_taken: 'This card is linked to someone else. Correct the number or clear the cell.',
   duplicate: 'An earlier row has the same value. Remove or correct one of them.',

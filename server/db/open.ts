@@ -5,12 +5,6 @@ import { configureDatabase, connectDatabase, type Database } from './database';
 
 const MIGRATIONS_DIRECTORY = join(__dirname, 'migrations');
 
-type OpenOptions = {
-  /** Runs before stored data is migrated. If it rejects, nothing is migrated. */
-  beforeMigration?: () => Promise<unknown>;
-  migrations?: string[];
-};
-
 /** The format version is the number of migrations applied. */
 export function readMigrations(): string[] {
   return readdirSync(MIGRATIONS_DIRECTORY)
@@ -39,11 +33,9 @@ function applyMigrations(db: Database, migrations: string[]): void {
   applyPending.immediate();
 }
 
-/** Opens or creates the database and brings it to the current format. */
-export async function openDatabase(
-  file: string,
-  { beforeMigration, migrations = readMigrations() }: OpenOptions = {},
-): Promise<Database> {
+/** Opens or creates the database and brings it to the current format. If `beforeMigration` rejects, nothing is migrated. */
+export async function openDatabase(file: string, beforeMigration?: () => Promise<unknown>): Promise<Database> {
+  const migrations = readMigrations();
   const db = connectDatabase(file);
   try {
     const version = checkFormatVersion(db, migrations.length);

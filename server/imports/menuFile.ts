@@ -37,12 +37,12 @@ export async function parseMenuFile(bytes: Uint8Array, usesEuNumbers: boolean): 
     },
     description: {
       names: ['Description', 'Beschreibung'],
-      isOptional: true,
+      optional: 'column',
       parseCell: createTextParser(dishInputSchema.shape.description),
     },
     allergens: {
       names: ['Allergens', 'Allergènes', 'Allergene', 'Allergen'],
-      isOptional: true,
+      optional: 'cells',
       parseCell: (text) => parseAllergens(text, usesEuNumbers),
     },
     priceCents: {
@@ -51,7 +51,7 @@ export async function parseMenuFile(bytes: Uint8Array, usesEuNumbers: boolean): 
     },
     staffPriceCents: {
       names: ['Staff price', 'Prix personnel', 'Personalpreis', 'Prix adulte', 'Preis Personal'],
-      isOptional: true,
+      optional: 'column',
       parseCell: (text) => (isBlank(text) ? null : parsePrice(text)),
     },
     capacity: {

@@ -49,7 +49,8 @@ const ROSTER_COLUMNS: Columns<RosterRow> = {
       'Karte',
       'Karten-Nr',
     ],
-    isOptional: true,
+    optional: 'column',
+    detectsShift: true,
     parseCell: parseCardNumber,
   },
 };

@@ -12,8 +12,10 @@ const MIN_PRINT_LAYOUT_DAYS = 3;
 export type Column<Value> = {
   /** Accepted headers. Case, accents and punctuation are ignored. Messages quote the first three, one per language. */
   names: [string, ...string[]];
-  /** An optional column may be absent or have empty cells; its parser then gets ''. */
-  isOptional?: boolean;
+  /** Whether its cells may be empty, or the whole column absent. The parser then gets ''. */
+  optional?: 'cells' | 'column';
+  /** Its parser refuses whatever a shifted row would put there. */
+  detectsShift?: boolean;
   parseCell: (text: string) => Value | CellProblem;
 };
 
@@ -54,7 +56,7 @@ function selectTable(sheets: SheetRow[][], columns: AnyColumns): [SheetRow, ...S
     .flatMap((sheet) => sheet.slice(0, MAX_HEADER_ROW))
     .filter((row) => !header || row.line <= header.line);
   const dayRow = topRows.find((row) => row.cells.filter(isDayHeading).length >= MIN_PRINT_LAYOUT_DAYS);
-  const requiredCount = Object.values(columns).filter((column) => !column.isOptional).length;
+  const requiredCount = Object.values(columns).filter((column) => column.optional !== 'column').length;
   if (dayRow && bestMatchCount < requiredCount) throw new FileError(createProblem('print_layout', dayRow.line));
   if (!header) throw new FileError(createProblem('header_missing', 1));
   return [header, ...rows];
@@ -64,7 +66,7 @@ function checkHeader(header: SheetRow, fields: (string | undefined)[], columns: 
   const problems = Object.entries(columns).flatMap(([field, column]) => {
     const lastIndex = fields.lastIndexOf(field);
     if (lastIndex < 0)
-      return column.isOptional
+      return column.optional === 'column'
         ? []
         : [createProblem('column_missing', header.line, column.names.slice(0, 3).join(' / '))];
     return fields.indexOf(field) === lastIndex
@@ -74,22 +76,31 @@ function checkHeader(header: SheetRow, fields: (string | undefined)[], columns: 
   if (problems.length > 0) throw new FileError(...problems);
 }
 
+/**
+ * An unquoted "4,50" in a comma-separated file shifts every later cell. An empty surplus cell is a
+ * harmless trailing separator only if the last column would have exposed a shift.
+ */
+function mayBeShifted(row: SheetRow, header: SheetRow, lastColumn: Column<unknown> | undefined): boolean {
+  const surplusCells = row.cells.slice(header.cells.length);
+  const wouldExposeShift = lastColumn && (!lastColumn.optional || lastColumn.detectsShift);
+  return wouldExposeShift ? surplusCells.some((cell) => cell !== '') : surplusCells.length > 0;
+}
+
 function parseRow(
   row: SheetRow,
   header: SheetRow,
   fields: (string | undefined)[],
   columns: AnyColumns,
 ): { values: object; problems: ImportProblem[] } {
-  // An unquoted "4,50" in a comma-separated file shifts every later cell.
-  const surplusCell = row.cells.slice(header.cells.length).find((cell) => cell !== '');
-  if (surplusCell) return { values: {}, problems: [createProblem('extra_cells', row.line, undefined, surplusCell)] };
+  if (mayBeShifted(row, header, columns[fields.at(-1) ?? '']))
+    return { values: {}, problems: [createProblem('extra_cells', row.line)] };
 
   const values: Record<string, unknown> = { line: row.line };
   const problems: ImportProblem[] = [];
   for (const [field, column] of Object.entries(columns)) {
     const index = fields.indexOf(field);
     const text = row.cells[index] ?? '';
-    const value = text === '' && !column.isOptional ? new CellProblem('value_missing') : column.parseCell(text);
+    const value = text === '' && !column.optional ? new CellProblem('value_missing') : column.parseCell(text);
     if (value instanceof CellProblem)
       problems.push(createProblem(value.code, row.line, header.cells[index], value.value ?? text));
     values[field] = value;

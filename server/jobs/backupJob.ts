@@ -4,7 +4,6 @@ import { promisify } from 'node:util';
 import { addMilliseconds, MINUTE_MS } from '@contract/rules/calendar';
 
 import { listBackups } from '../backups/catalog';
-import { saveJobResult } from '../db/repositories/jobResults';
 
 import type { Job } from './scheduler';
 
@@ -15,16 +14,10 @@ export function createBackupJob({ cliFile, backupDirectory, intervalMinutes }: B
   return {
     name: 'backup',
     intervalMs: Math.min(intervalMinutes, 5) * MINUTE_MS,
-    async run({ clock, runWrite, shutdownSignal }) {
-      try {
-        const [latest] = listBackups(backupDirectory);
-        if (latest && clock.getNow() < addMilliseconds(latest.createdAt, intervalMinutes * MINUTE_MS)) return;
-        await promisify(execFile)(process.execPath, [cliFile, 'backup'], { signal: shutdownSignal });
-        await runWrite(({ db }) => saveJobResult(db, 'backup', { hasFailed: false }));
-      } catch (error) {
-        if (!shutdownSignal.aborted) await runWrite(({ db }) => saveJobResult(db, 'backup', { hasFailed: true }));
-        throw error;
-      }
+    async run({ clock, shutdownSignal }) {
+      const [latest] = listBackups(backupDirectory);
+      if (latest && clock.getNow() < addMilliseconds(latest.createdAt, intervalMinutes * MINUTE_MS)) return;
+      await promisify(execFile)(process.execPath, [cliFile, 'backup'], { signal: shutdownSignal });
     },
   };
 }

@@ -22,7 +22,7 @@ async function processMeals(services: Services): Promise<void> {
 export const JOBS: Job[] = [
   { name: 'payments', intervalMs: 15_000, run: sweepPayments },
   { name: 'meals', intervalMs: 30_000, run: processMeals },
-  { name: 'paymentMethods', intervalMs: HOUR_MS, run: refreshTerminalMethods },
+  { name: 'paymentMethods', intervalMs: 10 * MINUTE_MS, run: refreshTerminalMethods },
   { name: 'audit', intervalMs: 10 * MINUTE_MS, run: runNightlyAudit },
   { name: 'pruning', intervalMs: HOUR_MS, run: pruneExpiredRows },
   { name: 'mail', intervalMs: 1000, run: sendDueMail },

@@ -15,13 +15,15 @@ export type Scheduler = {
 };
 
 export function createScheduler(services: Services, jobs: Job[]): Scheduler {
-  const { logger, shutdownSignal } = services;
+  const { logger, shutdownSignal, failingJobs } = services;
   let loops: Promise<void>[] = [];
 
   async function runJob(job: Job): Promise<void> {
     try {
       await services.runExclusive(`job:${job.name}`, () => job.run(services));
+      failingJobs.delete(job.name);
     } catch (error) {
+      failingJobs.add(job.name);
       if (!shutdownSignal.aborted) logger.error({ err: error, job: job.name }, 'job failed');
     }
   }

@@ -10,6 +10,7 @@ const ATTEMPT_LIMITS = {
   password: { maxCount: 8, windowMs: 5 * MINUTE_MS },
   mailCode: { maxCount: 5, windowMs: HOUR_MS },
   mailRecipient: { maxCount: 5, windowMs: HOUR_MS },
+  resetMail: { maxCount: 5, windowMs: HOUR_MS },
   pupilCode: { maxCount: 5, windowMs: 15 * MINUTE_MS },
   cardLink: { maxCount: 10, windowMs: HOUR_MS },
   topUp: { maxCount: 60, windowMs: HOUR_MS },

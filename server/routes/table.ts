@@ -58,7 +58,7 @@ import { issueLinkCode, linkChild, revokeGuardian, unlinkChild } from '../operat
 import { claimRosterRecord, joinRecords } from '../operations/people/merging';
 import { editPerson, getPersonPage, searchPeople } from '../operations/people/people';
 import { changePreferences, getPreferences } from '../operations/people/preferences';
-import { addPupil, issueLetters, listClasses } from '../operations/people/roster';
+import { addPupil, issueLetters, listClasses, removePupilLogin } from '../operations/people/roster';
 import {
   countUnreadSupport,
   getSupportPhoto,
@@ -70,7 +70,7 @@ import {
 
 import { wrapRead, wrapWrite, type HandlerTable } from './handlers';
 
-/** An unwrapped operation awaits something, such as a hash or the provider, and opens its own transactions. */
+/** An unwrapped operation needs more than the database, such as the provider, and opens its own transactions. */
 export const HANDLERS: HandlerTable = {
   createBooking: wrapWrite(createBooking),
   bookWeek: wrapWrite(bookWeek),
@@ -162,6 +162,7 @@ export const HANDLERS: HandlerTable = {
   listClasses: wrapRead(listClasses),
   issueLetters: wrapWrite(issueLetters),
   claimRosterRecord,
+  removePupilLogin: wrapWrite(removePupilLogin),
   joinRecords: wrapWrite(joinRecords),
 
   importRoster,
@@ -177,7 +178,7 @@ export const HANDLERS: HandlerTable = {
   revokeInvitation: wrapWrite(revokeInvitation),
   removeTeamMember: wrapWrite(removeTeamMember),
 
-  getOfficeStatus: wrapRead(getOfficeStatus),
+  getOfficeStatus,
   recheckPayment,
   dismissPaymentProblem: wrapWrite(dismissPaymentProblem),
   resolveMailProblem: wrapWrite(resolveMailProblem),

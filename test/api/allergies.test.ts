@@ -99,3 +99,24 @@ it("shows even a confirmed match on the kitchen's list and at the counter", asyn
     'fish',
   ]);
 });
+
+it('warns the family when a dish served today turns out to match', async () => {
+  const dish = await school.publishDish(TODAY);
+  await recordAllergies(parent, ['nuts']);
+  await school.manager.post('/counter/scan', { code: (await child.bookDish(dish)).reference });
+  await school.publishDish(TODAY, { id: dish.id, allergens: ['fish', 'nuts'] });
+  expect((await school.readMail(parent.email)).at(-1)?.text).toContain('already been served');
+});
+
+it("refuses an edit that started before another guardian's entry", async () => {
+  await recordAllergies(await school.createGuardian([child]), ['nuts']);
+  expect(
+    await getCode(parent.patch(`/diners/${child.id}/preferences`, { allergens: ['milk'], expectedAllergens: [] })),
+  ).toBe('allergies_changed');
+});
+
+it("mails the family when a guardian's entry is removed", async () => {
+  await recordAllergies(parent, ['nuts']);
+  await recordAllergies(await school.createGuardian([child]), []);
+  expect(await parent.listMailSubjects()).toContain('An allergy was removed for Léa');
+});

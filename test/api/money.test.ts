@@ -21,11 +21,14 @@ describe('adjustments', () => {
 
   it.each([
     ['cash', -100],
-    ['payout', 100],
-    ['chargeback', 100],
+
     ['correction', 0],
   ])('refuse %s of %i cents', async (kind, amountCents) => {
     expect(await getCode(adjustBalance(kind, amountCents))).toBe('invalid_input');
+  });
+
+  it.each([500, -500])('debit a payout of %i cents', async (amountCents) => {
+    expect((await adjustBalance('payout', amountCents)).body.balanceCents).toBe(1500);
   });
 
   it('pay out no more than the balance', async () => {

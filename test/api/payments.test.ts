@@ -144,3 +144,25 @@ it("hides one guardian's payment details from the other", async () => {
     { amountCents: 1000, method: null, paymentId: null },
   ]);
 });
+
+it('does not credit a payment that a manager has taken over, and reports it instead', async () => {
+  const { checkout } = await startTopUp({ status: 'CAPTURED' });
+  school.provider.setInterceptor((_request, response) => response.sendStatus(500));
+  await fetch(checkout.notifyUrl);
+  await school.manager.post(`/office/payments/${school.db.getValue('SELECT id FROM payments')}/dismiss`);
+  school.provider.setInterceptor(null);
+
+  await fetch(checkout.returnUrl);
+
+  expect(await pupil.getBalance()).toBe(0);
+  expect((await school.manager.get('/office')).body.paymentProblems).toMatchObject([{ problem: 'paidAfterDismissal' }]);
+});
+
+it('shows a failing job in the Office until it succeeds', async () => {
+  school.provider.setInterceptor((_request, response) => response.sendStatus(500));
+  await school.setTime(TODAY, '08:00');
+  expect((await school.manager.get('/office')).body.failingJobs).toEqual(['paymentMethods']);
+  school.provider.setInterceptor(null);
+  await school.setTime(TODAY, '08:10');
+  expect((await school.manager.get('/office')).body.failingJobs).toEqual([]);
+});

@@ -24,6 +24,13 @@ describe('a link code', () => {
     expect(await getCode(linkChild(linkCode, await school.createGuardian([])))).toBe('invalid_link');
   });
 
+  it('is voided when a manager revokes a guardian', async () => {
+    const spareCode = await issueLinkCode();
+    await linkChild(await issueLinkCode());
+    await school.manager.delete(`/diners/${pupil.id}/guardians/${parent.id}`);
+    expect(await getCode(linkChild(spareCode))).toBe('invalid_link');
+  });
+
   it('is not stored', async () => {
     const linkCode = await issueLinkCode();
     const databaseBytes = school.db.connection.serialize();
@@ -93,6 +100,14 @@ describe('cards', () => {
   it('are reactivated by a manager', async () => {
     await pupil.post(`/cards/${pupil.cardId}/block`);
     expect((await school.manager.post(`/cards/${pupil.cardId}/unblock`)).body.card.status).toBe('active');
+  });
+
+  it('are moved to their real owner by a manager once they are blocked', async () => {
+    const owner = await school.createUser();
+    const moveCard = () => school.manager.post(`/diners/${owner.id}/cards`, { cardNumber: pupil.cardNumber });
+    expect(await getCode(moveCard())).toBe('card_taken');
+    await pupil.post(`/cards/${pupil.cardId}/block`);
+    expect((await moveCard()).body.card).toMatchObject({ dinerId: owner.id, status: 'active' });
   });
 
   it('stop working when they are replaced', async () => {

@@ -60,6 +60,11 @@ describe('the roster import', () => {
     ]);
   });
 
+  it("does not give a leaver's wallet to a newcomer with the same number", async () => {
+    await school.manager.patch(`/people/${(await school.createPupil({ studentNumber: '1' })).id}`, { hasLeft: true });
+    expect((await importRoster(['1,Yara,Costa,7C1,'])).body.problems).toMatchObject([{ code: 'number_reused' }]);
+  });
+
   it("names a card that is another pupil's, and a number that lost its zeros", async () => {
     const { cardNumber } = await school.createPupil({ studentNumber: '007' });
     expect((await importRoster([`1,Tom,Weber,7C1,${cardNumber}`, '7,Léa,Weber,5C2,'], '')).body.problems).toMatchObject(
@@ -130,6 +135,27 @@ describe('a pupil who signed up without a code', () => {
     await claimRecord();
     expect(await pupil.listBookings(rosterPupil.id)).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
     expect(await pupil.getBalance(rosterPupil.id)).toBe(2550);
+  });
+
+  it('keeps, of a doubled booking, the dish that matches no allergy', async () => {
+    const [salmon, rice] = await school.publishMenu(TOMORROW, [{}, { name: 'Rice', allergens: [] }]);
+    await pupil.patch(`/diners/${pupil.id}/preferences`, { allergens: ['fish'] });
+    await pupil.bookDish(rice);
+    await parent.bookDish(salmon, { dinerId: rosterPupil.id });
+    await claimRecord();
+    expect((await pupil.get('/bookings?status=booked')).body.bookings).toMatchObject([{ dishName: 'Rice' }]);
+  });
+
+  it("is announced to the roster record's guardians", async () => {
+    await claimRecord();
+    expect(await parent.listMailSubjects()).toEqual(['Léa now has a login']);
+  });
+
+  it('loses a wrongly claimed record when a manager removes the login', async () => {
+    await claimRecord();
+    await school.manager.delete(`/diners/${rosterPupil.id}/login`);
+    expect((await pupil.get('/me')).status).toBe(401);
+    expect(await issueLetters('claim')).toHaveLength(1);
   });
 
   it('keeps their past bookings', async () => {

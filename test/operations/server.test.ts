@@ -160,6 +160,15 @@ describe('backups', () => {
     expect((await installation.runAdmin(['audit'], overrides)).exitCode).toBe(0);
   });
 
+  it('keep the server from starting empty after its data directory is lost', async () => {
+    const overrides = { BACKUP_DIR: join(installation.directory, 'other-disk') };
+    await (await installation.startServer(overrides)).stop();
+    await installation.runAdmin(['backup'], overrides);
+    await expect(
+      installation.startServer({ ...overrides, DATA_DIR: join(installation.directory, 'new-disk') }),
+    ).rejects.toThrow('restore latest');
+  });
+
   it('are not restored under a running server', async () => {
     await installation.startServer();
     await installation.runAdmin(['backup']);

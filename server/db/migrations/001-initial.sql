@@ -223,7 +223,9 @@ CREATE TABLE payments (
   checkout_expires_at TEXT NOT NULL,
   callback_hash TEXT NOT NULL UNIQUE,
   next_check_at TEXT,
-  problem TEXT CHECK (problem IN ('mismatch', 'unconfirmed')),
+  problem TEXT CHECK (problem IN ('mismatch', 'unconfirmed', 'paidAfterDismissal')),
+  -- Set once a manager has taken the payment over. It is then never credited automatically.
+  dismissed_at TEXT,
   created_at TEXT NOT NULL,
   credited_at TEXT CHECK ((credited_at IS NOT NULL) = (status = 'succeeded'))
 ) STRICT;

@@ -87,8 +87,19 @@ export function listLiveBookingsFrom(db: Database, dinerId: string, from: Calend
   return selectBookings(db, `diner_id = ? AND date >= ? AND status <> 'cancelled' ORDER BY date`, dinerId, from);
 }
 
+export function listDishBookings(db: Database, date: CalendarDate, dishOptionId: string): Booking[] {
+  return selectBookings(db, `date = ? AND status <> 'cancelled' AND dish_option_id = ?`, date, dishOptionId);
+}
+
+/** Leaves out erased diners, who have no account left that a refund could be paid out from. */
 export function listUnservedBookings(db: Database, { from, to }: DateRange): Booking[] {
-  return selectBookings(db, `date BETWEEN ? AND ? AND status <> 'cancelled' AND status <> 'served'`, from, to);
+  return selectBookings(
+    db,
+    `date BETWEEN ? AND ? AND status <> 'cancelled' AND status <> 'served'
+       AND (SELECT closed_at FROM people WHERE id = diner_id) IS NULL`,
+    from,
+    to,
+  );
 }
 
 /** Oldest first. */

@@ -32,3 +32,7 @@ export function listCards(db: Database, dinerId: string): StudentCard[] {
 export function setCardStatus(db: Database, id: string, status: StudentCard['status']): void {
   db.execute('UPDATE cards SET status = ? WHERE id = ?', status, id);
 }
+
+export function deleteOthersBlockedCard(db: Database, cardNumber: string, dinerId: string): void {
+  db.execute(`DELETE FROM cards WHERE card_number = ? AND status = 'blocked' AND diner_id <> ?`, cardNumber, dinerId);
+}

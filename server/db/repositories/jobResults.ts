@@ -6,7 +6,6 @@ import type { Database } from '../database';
 
 type JobResults = {
   audit: AuditResult;
-  backup: { hasFailed: boolean };
   terminalMethods: { checkedAt: Instant; methods: PaymentMethod[] };
 };
 

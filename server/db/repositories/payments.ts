@@ -12,6 +12,7 @@ export type StoredPayment = Payment & {
   checkoutExpiresAt: Instant;
   nextCheckAt: Instant | null;
   problem: PaymentProblem['problem'] | null;
+  dismissedAt: Instant | null;
   creditedAt: Instant | null;
 };
 
@@ -20,11 +21,11 @@ const PAYMENT_COLUMNS =
 
 const SELECT_STORED_PAYMENT = `SELECT ${PAYMENT_COLUMNS}, payer_id AS payerId, provider, provider_ref AS providerRef,
   checkout_token AS checkoutToken, checkout_expires_at AS checkoutExpiresAt, next_check_at AS nextCheckAt, problem,
-  credited_at AS creditedAt FROM payments`;
+  dismissed_at AS dismissedAt, credited_at AS creditedAt FROM payments`;
 
 export function insertPayment(
   db: Database,
-  payment: Omit<StoredPayment, 'status' | 'providerRef' | 'problem' | 'creditedAt'>,
+  payment: Omit<StoredPayment, 'status' | 'providerRef' | 'problem' | 'dismissedAt' | 'creditedAt'>,
   callbackHash: string,
 ): void {
   db.execute(
@@ -40,7 +41,7 @@ export function insertPayment(
 export function savePaymentState(db: Database, payment: StoredPayment): void {
   db.execute(
     `UPDATE payments SET status = @status, method = @method, provider_ref = @providerRef, next_check_at = @nextCheckAt,
-       problem = @problem, credited_at = @creditedAt
+       problem = @problem, dismissed_at = @dismissedAt, credited_at = @creditedAt
      WHERE id = @id`,
     payment,
   );

@@ -61,7 +61,9 @@ it.each([
   ['print_layout', 2, 'menus', 'Semaine 2\n;Lundi;Mardi;Mercredi\nPlat;Quiche;Moules;Dal'],
   ['date_month_first', 2, 'menus', `${MENU_HEADER}\n01/25/2027;Quiche;;;4;9`],
   ['date_ambiguous', 2, 'menus', `${MENU_HEADER}\n02/01/2027;Quiche;;;4;9\n02/02/2027;Dal;;;4;9`],
-  ['extra_cells', 2, 'menus', 'Date,Name,Price,Capacity\n2027-01-25,Quiche,4,50,80'],
+  ['extra_cells', 2, 'menus', 'Date,Name,Allergens,Price,Capacity\n2027-01-25,Quiche,,4,50,80'],
+  ['extra_cells', 2, 'menus', 'Date,Name,Price,Capacity,Allergens,Notes\n2027-01-25,Quiche,4,80,gluten, nuts,'],
+  ['column_missing', 1, 'menus', 'Date;Nom;Liste des allergènes;Prix;Capacité\n2027-01-25;Quiche;noix;4;80'],
   ['capacity_invalid', 2, 'menus', `${MENU_HEADER}\n25/01/2027;Quiche;;;4;12,5`],
 ] as const)('reports %s on line %i', async (code, line, kind, content) => {
   expect((await parseContent(kind, content)).problems).toMatchObject([{ code, line }]);

@@ -1,4 +1,4 @@
-import type { FamilyMailTemplate, MailTemplate } from '../template';
+import type { MailTemplate } from '../template';
 
 type CodeParameters = { code: string; minuteCount: number };
 
@@ -124,30 +124,6 @@ export const invitationMail: MailTemplate<{ code: string; url: string; isManager
     paragraphs: [
       `Die Kantine lädt Sie in ihr Team ein (${isManager ? 'Leitung' : 'Ausgabe'}). Ihr Einladungscode:`,
       `Öffnen Sie innerhalb von ${dayCount} Tagen den Link unten, geben Sie den Code ein und wählen Sie ein Passwort.`,
-    ],
-  }),
-};
-
-export const guardianAddedMail: FamilyMailTemplate<{ guardianName: string }> = {
-  en: ({ name, guardianName }) => ({
-    subject: `A guardian was linked to ${name}`,
-    paragraphs: [
-      `${guardianName} used a code from the school and can now manage meals and balance for ${name}.`,
-      'If that is not right, tell the canteen through Support in the app.',
-    ],
-  }),
-  fr: ({ name, guardianName }) => ({
-    subject: `Un parent a été associé à ${name}`,
-    paragraphs: [
-      `${guardianName} a utilisé un code de l’école et peut désormais gérer les repas et le solde pour ${name}.`,
-      'En cas d’erreur, prévenez la cantine via l’assistance de l’application.',
-    ],
-  }),
-  de: ({ name, guardianName }) => ({
-    subject: `Ein Elternteil wurde mit ${name} verknüpft`,
-    paragraphs: [
-      `${guardianName} hat einen Code der Schule verwendet und kann jetzt Essen und Guthaben für ${name} verwalten.`,
-      'Falls das nicht stimmt, schreiben Sie der Kantine über den Support in der App.',
     ],
   }),
 };

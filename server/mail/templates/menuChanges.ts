@@ -44,7 +44,9 @@ export const allergyMatchMail: FamilyMailTemplate<{ booking: Booking }> = {
     paragraphs: [
       describeMeal(booking, format),
       `This booked dish matches an allergy recorded for ${name}: ${format.formatAllergens(booking.flaggedAllergens)}.`,
-      `Change or cancel it before ${DEADLINE_TIME} on the day. After that, contact the canteen.`,
+      booking.status === 'served'
+        ? `It has already been served. Check on ${name} now.`
+        : `Change or cancel it before ${DEADLINE_TIME} on the day. After that, contact the canteen.`,
     ],
   }),
   fr: ({ name, booking }, format) => ({
@@ -52,7 +54,9 @@ export const allergyMatchMail: FamilyMailTemplate<{ booking: Booking }> = {
     paragraphs: [
       describeMeal(booking, format),
       `Ce plat réservé correspond à une allergie enregistrée pour ${name} : ${format.formatAllergens(booking.flaggedAllergens)}.`,
-      `Changez de plat ou annulez avant ${DEADLINE_TIME} le jour même. Passé ce délai, contactez la cantine.`,
+      booking.status === 'served'
+        ? `Il a déjà été servi. Vérifiez tout de suite que ${name} va bien.`
+        : `Changez de plat ou annulez avant ${DEADLINE_TIME} le jour même. Passé ce délai, contactez la cantine.`,
     ],
   }),
   de: ({ name, booking }, format) => ({
@@ -60,7 +64,9 @@ export const allergyMatchMail: FamilyMailTemplate<{ booking: Booking }> = {
     paragraphs: [
       describeMeal(booking, format),
       `Dieses gebuchte Gericht enthält ein Allergen, das für ${name} eingetragen ist: ${format.formatAllergens(booking.flaggedAllergens)}.`,
-      `Buchen Sie vor ${DEADLINE_TIME} am Essenstag um oder stornieren Sie. Danach wenden Sie sich bitte an die Kantine.`,
+      booking.status === 'served'
+        ? `Es wurde bereits ausgegeben. Vergewissern Sie sich sofort, dass es ${name} gut geht.`
+        : `Buchen Sie vor ${DEADLINE_TIME} am Essenstag um oder stornieren Sie. Danach wenden Sie sich bitte an die Kantine.`,
     ],
   }),
 };

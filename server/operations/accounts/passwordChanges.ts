@@ -8,6 +8,7 @@ import { deletePasswordReset, findPasswordReset, savePasswordReset } from '../..
 import { queuePersonMail } from '../../mail/queue';
 import { passwordChangedMail, passwordResetMail } from '../../mail/templates/accounts';
 import { hashPassword, verifyPassword } from '../../passwords';
+import { createLongCode } from '../../secrets';
 import { requireFound } from '../access';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
 
@@ -31,10 +32,10 @@ export function requestPasswordReset(
   { email }: Input<'requestPasswordReset'>,
 ): Promise<Output<'requestPasswordReset'>> {
   return services.runWrite((tx) => {
-    countAttempt(tx, 'mailRecipient', email);
+    countAttempt(tx, 'resetMail', email);
     const login = findLoginByEmail(tx.db, email);
     if (login) {
-      const mailCode = issueMailCode(tx.now);
+      const mailCode = issueMailCode(createLongCode(), tx.now);
       savePasswordReset(tx.db, login.personId, mailCode.stored);
       queuePersonMail(tx, login.personId, passwordResetMail, mailCode);
     }

@@ -15,10 +15,11 @@ import {
 } from '../../db/repositories/mailCodes';
 import { findProfile, saveProfile } from '../../db/repositories/people';
 import { deletePupilCodes, findPupilIdByCode } from '../../db/repositories/pupilCodes';
-import { queueMail } from '../../mail/queue';
+import { queueFamilyMail, queueMail } from '../../mail/queue';
 import { accountExistsMail, verificationMail } from '../../mail/templates/accounts';
+import { loginAddedMail } from '../../mail/templates/family';
 import { hashPassword, verifyPassword } from '../../passwords';
-import { hashCode } from '../../secrets';
+import { createSixDigitCode, hashCode } from '../../secrets';
 import { requireFound } from '../access';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
 import { createPerson } from '../people/people';
@@ -43,7 +44,7 @@ export async function signUp(services: Services, input: Input<'signUp'>): Promis
       queueMail(tx, requireFound(findRecipient(tx.db, login.personId, null)), accountExistsMail, {});
       return {};
     }
-    const mailCode = issueMailCode(tx.now);
+    const mailCode = issueMailCode(createSixDigitCode(), tx.now);
     const className = isPupil ? (input.className ?? null) : null;
     const details = { role, firstName, lastName, className, language, claimCodeHash };
     insertSignUp(tx.db, { email, passwordHash, details, ...mailCode.stored });
@@ -60,7 +61,7 @@ export function resendSignUpCode(
     countAttempt(tx, 'mailRecipient', email);
     const [latestSignUp] = listSignUps(tx.db, email);
     if (latestSignUp) {
-      const mailCode = issueMailCode(tx.now);
+      const mailCode = issueMailCode(createSixDigitCode(), tx.now);
       replaceSignUpCodes(tx.db, email, mailCode.stored);
       queueMail(tx, { email, language: latestSignUp.details.language }, verificationMail, mailCode);
     }
@@ -74,7 +75,9 @@ function claimOrCreatePerson(tx: Transaction, { claimCodeHash, ...details }: Sig
   if (!pupilId) return createPerson(tx, details).id;
 
   deletePupilCodes(tx.db, pupilId, 'claim');
-  saveProfile(tx.db, { ...requireFound(findProfile(tx.db, pupilId)), language: details.language });
+  const pupil = requireFound(findProfile(tx.db, pupilId));
+  saveProfile(tx.db, { ...pupil, language: details.language });
+  queueFamilyMail(tx, pupil, loginAddedMail, {});
   return pupilId;
 }
 

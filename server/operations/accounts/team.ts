@@ -17,7 +17,7 @@ import { closePerson } from '../../db/repositories/people';
 import { queueMail } from '../../mail/queue';
 import { invitationMail } from '../../mail/templates/accounts';
 import { hashPassword } from '../../passwords';
-import { createId, createPrintedCode, hashCode } from '../../secrets';
+import { createId, createLongCode, hashCode } from '../../secrets';
 import { requireFound } from '../access';
 import { logActivity } from '../activityLog';
 import { commitAttempt, countAttempt, resetAttempts } from '../attempts';
@@ -37,7 +37,7 @@ export function sendInvitation(tx: Transaction, invitee: Input<'inviteTeamMember
   if (findLoginByEmail(tx.db, invitee.email)) throw new Refusal('email_in_use');
   countAttempt(tx, 'mailRecipient', invitee.email);
 
-  const code = createPrintedCode();
+  const code = createLongCode();
   const expiresAt = addMilliseconds(tx.now, INVITATION_LIFETIME_DAYS * DAY_MS);
   saveInvitation(tx.db, { ...invitee, id: createId(), invitedById, codeHash: hashCode(code), expiresAt });
   const url = `${tx.settings.publicUrl}${WEB_APP_PATH}/invitation?email=${encodeURIComponent(invitee.email)}`;

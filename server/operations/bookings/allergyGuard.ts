@@ -45,7 +45,9 @@ export function requireAllergensAccepted(
  * family about new ones. Confirmations of `revokedAllergens` no longer count.
  */
 export function reviewBookingAllergens(tx: Transaction, booking: Booking, revokedAllergens: Allergen[] = []): void {
-  if (booking.status !== 'booked') return;
+  // A child who has just eaten the dish matters most.
+  const wasServedToday = booking.status === 'served' && booking.date === getSchoolDate(tx.now);
+  if (booking.status !== 'booked' && !wasServedToday) return;
   const option = requireFound(findOption(tx.db, booking.dishOptionId));
   const matches = findAllergyMatches(option.allergens, listAllergies(tx.db, booking.dinerId));
   const acceptedAllergens = matches.filter(

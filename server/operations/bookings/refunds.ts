@@ -7,7 +7,7 @@ import type { Actor, Transaction } from '../../context';
 import { findBooking } from '../../db/repositories/bookings';
 import { queueBookingMail } from '../../mail/queue';
 import { mealRefundedMail } from '../../mail/templates/menuChanges';
-import { requireFound } from '../access';
+import { requireFound, requireVisibleDiner } from '../access';
 import { logActivity } from '../activityLog';
 
 import { releaseBooking } from './booking';
@@ -34,6 +34,7 @@ export function refundBookings(tx: Transaction, actor: Actor, bookings: Booking[
 
 export function refundBooking(tx: Transaction, actor: Actor, { id, reason }: Input<'refundBooking'>): BookingResult {
   const booking = requireFound(findBooking(tx.db, id));
+  requireVisibleDiner(tx.db, actor, booking.dinerId);
   const result = refundAndInform(tx, actor, booking, reason);
   logActivity(tx, actor, 'bookingRefunded', result.dinerId, {
     label: reason,

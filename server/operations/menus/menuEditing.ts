@@ -6,7 +6,7 @@ import { Refusal } from '@contract/refusals';
 import type { CalendarDate } from '@contract/rules/calendar';
 
 import type { Actor, Transaction } from '../../context';
-import { listUnservedBookings } from '../../db/repositories/bookings';
+import { listDishBookings } from '../../db/repositories/bookings';
 import { findMenuDay, markOptionDeleted, saveDayHeader, saveOption } from '../../db/repositories/menus';
 import { queueBookingMail } from '../../mail/queue';
 import { dishChangedMail } from '../../mail/templates/menuChanges';
@@ -38,11 +38,9 @@ function checkEdit(stored: MenuDay | undefined, edit: Input<'saveMenuDay'>): voi
 }
 
 function informDiners(tx: Transaction, date: CalendarDate, previous: DishOption, dish: DishInput): void {
-  const bookings = listUnservedBookings(tx.db, { from: date, to: date }).filter(
-    (booking) => booking.dishOptionId === previous.id && booking.status === 'booked',
-  );
-  for (const booking of bookings) {
-    queueBookingMail(tx, booking, dishChangedMail, { previousName: previous.name, allergens: dish.allergens ?? [] });
+  for (const booking of listDishBookings(tx.db, date, previous.id)) {
+    if (booking.status === 'booked')
+      queueBookingMail(tx, booking, dishChangedMail, { previousName: previous.name, allergens: dish.allergens ?? [] });
     reviewBookingAllergens(tx, booking);
     pushToFamily(tx, booking.dinerId, 'bookings');
   }

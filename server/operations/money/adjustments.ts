@@ -10,11 +10,9 @@ import { logActivity } from '../activityLog';
 
 import { postEntry, postTransfer } from './ledger';
 
-export function adjustBalance(
-  tx: Transaction,
-  actor: Actor,
-  { id, amountCents, kind, reason }: Input<'adjustBalance'>,
-): EntryResult {
+export function adjustBalance(tx: Transaction, actor: Actor, input: Input<'adjustBalance'>): EntryResult {
+  const { id, kind, reason } = input;
+  const amountCents = kind === 'payout' || kind === 'chargeback' ? -Math.abs(input.amountCents) : input.amountCents;
   const diner = requireVisibleDiner(tx.db, actor, id);
   const { balanceCents } = getBalance(tx.db, diner.id);
   const shortfallCents = kind === 'chargeback' ? Math.max(0, -amountCents - balanceCents) : 0;

@@ -46,6 +46,7 @@ function getNextState(payment: StoredPayment, outcome: Outcome, now: Instant): P
   switch (outcome.kind) {
     // Money that moved is credited even after our expiry or a failure notice.
     case 'paid':
+      if (payment.dismissedAt) return { nextCheckAt: null, problem: 'paidAfterDismissal' };
       return {
         status: 'succeeded',
         providerRef: outcome.transaction.id,

@@ -44,6 +44,9 @@ function planImport(db: Database, file: ParsedFile<RosterRow>, isPartial: boolea
     if (!pupil && numbersWithoutZeros.has(key)) {
       problems.push(createProblem('number_shortened', row.line, file.headers.studentNumber, row.studentNumber));
     }
+    if (pupil?.rosterStatus === 'left' && pupil.firstName !== row.firstName && pupil.lastName !== row.lastName) {
+      problems.push(createProblem('number_reused', row.line, file.headers.studentNumber, row.studentNumber));
+    }
     // A card that the pupil already has stays as it is, so that an import never reactivates a lost card.
     const card = row.cardNumber === null ? undefined : findCardByNumber(db, row.cardNumber);
     if (card && card.dinerId !== pupil?.id)

@@ -1,7 +1,7 @@
 import type { Input, Output } from '@contract/endpoints';
 
 import { getOrderId } from '../../adapters/paymentProvider';
-import type { Actor, Reader, Services, Transaction } from '../../context';
+import type { Actor, Services, Transaction } from '../../context';
 import { findJobResult } from '../../db/repositories/jobResults';
 import { deleteFailingMail, listMailProblems, rescheduleFailingMail } from '../../db/repositories/outbox';
 import { findPayment, listPaymentProblems, savePaymentState } from '../../db/repositories/payments';
@@ -16,12 +16,12 @@ export async function getHealth({ db }: Services): Promise<Output<'getHealth'>> 
   return { status: 'ok' };
 }
 
-export function getOfficeStatus({ db }: Reader): Output<'getOfficeStatus'> {
+export function getOfficeStatus({ db, failingJobs }: Services): Output<'getOfficeStatus'> {
   return {
     paymentProblems: listPaymentProblems(db).map((problem) => ({ ...problem, orderId: getOrderId(problem.id) })),
     mailProblems: listMailProblems(db),
     audit: findJobResult(db, 'audit') ?? null,
-    hasBackupFailed: findJobResult(db, 'backup')?.hasFailed ?? false,
+    failingJobs: [...failingJobs],
     closureRequestCount: countClosureRequests(db),
   };
 }
@@ -45,7 +45,7 @@ export function dismissPaymentProblem(
 
   // No further check is scheduled: the manager may have credited the money by hand.
   const status = payment.status === 'pending' ? 'expired' : payment.status;
-  savePaymentState(tx.db, { ...payment, status, problem: null, nextCheckAt: null });
+  savePaymentState(tx.db, { ...payment, status, problem: null, nextCheckAt: null, dismissedAt: tx.now });
   logActivity(tx, actor, 'paymentDismissed', payment.accountId, { amountCents: payment.amountCents });
   return {};
 }

@@ -3,7 +3,14 @@ import type { StudentCard } from '@contract/models/people';
 import { Refusal } from '@contract/refusals';
 
 import type { Actor, Services, Transaction } from '../../context';
-import { findCard, findCardByNumber, findCurrentCard, insertCard, setCardStatus } from '../../db/repositories/cards';
+import {
+  deleteOthersBlockedCard,
+  findCard,
+  findCardByNumber,
+  findCurrentCard,
+  insertCard,
+  setCardStatus,
+} from '../../db/repositories/cards';
 import { createId } from '../../secrets';
 import { requireFound, requireVisibleDiner } from '../access';
 import { logActivity } from '../activityLog';
@@ -39,6 +46,8 @@ export function replaceCard(
   { id, cardNumber }: Input<'replaceCard'>,
 ): Output<'replaceCard'> {
   const diner = requireVisibleDiner(tx.db, actor, id);
+  // A manager corrects a card that was linked to the wrong person by blocking it there first.
+  if (actor.role === 'manager') deleteOthersBlockedCard(tx.db, cardNumber, diner.id);
   const existing = findCardByNumber(tx.db, cardNumber);
   if (existing && existing.dinerId !== diner.id) throw new Refusal('card_taken');
   // Linking a blocked card again must not reactivate it.

@@ -6,10 +6,10 @@ import type { Actor, Services, Transaction } from '../../context';
 import { getBalance } from '../../db/repositories/accounts';
 import { deleteLink, insertLink, isGuardian } from '../../db/repositories/links';
 import { findProfile } from '../../db/repositories/people';
-import { deletePupilCode, findPupilIdByCode } from '../../db/repositories/pupilCodes';
+import { deletePupilCode, deletePupilCodes, findPupilIdByCode } from '../../db/repositories/pupilCodes';
 import { findStandingOrder } from '../../db/repositories/standingOrders';
 import { queueFamilyMail } from '../../mail/queue';
-import { guardianAddedMail } from '../../mail/templates/accounts';
+import { guardianAddedMail } from '../../mail/templates/family';
 import { createId, hashCode, normalizeCode } from '../../secrets';
 import { requireFound, requirePupil } from '../access';
 import { describeDiner } from '../accounts/overview';
@@ -79,6 +79,8 @@ export function revokeGuardian(
   { id, guardianId }: Input<'revokeGuardian'>,
 ): Output<'revokeGuardian'> {
   removeLink(tx, guardianId, id);
+  // The revoked guardian may still hold the letter's second code.
+  deletePupilCodes(tx.db, id, 'link');
   logActivity(tx, actor, 'linkRevoked', id);
   logActivity(tx, actor, 'linkRevoked', guardianId);
   return {};

@@ -1,7 +1,9 @@
 import type { Input, Output } from '@contract/endpoints';
+import { formatFullName } from '@contract/formatting';
+import type { Booking } from '@contract/models/bookings';
 import type { Profile } from '@contract/models/people';
 import { Refusal } from '@contract/refusals';
-import { listGuardianAllergens } from '@contract/rules/allergies';
+import { findAllergyMatches, listGuardianAllergens } from '@contract/rules/allergies';
 import { ALL_DATES } from '@contract/rules/calendar';
 
 import type { Actor, Services, Transaction } from '../../context';
@@ -10,8 +12,12 @@ import { listAllergies } from '../../db/repositories/allergies';
 import { findLiveBooking, listLiveBookingsFrom } from '../../db/repositories/bookings';
 import { findCurrentCard } from '../../db/repositories/cards';
 import { deletePersonalRows, movePersonalRows } from '../../db/repositories/identity';
+import { isGuardian, listGuardians } from '../../db/repositories/links';
+import { findOption } from '../../db/repositories/menus';
 import { anonymizePerson, findPerson, findProfile, saveProfile } from '../../db/repositories/people';
 import { deletePupilCodes, findPupilIdByCode } from '../../db/repositories/pupilCodes';
+import { queueFamilyMail } from '../../mail/queue';
+import { guardianAddedMail, loginAddedMail } from '../../mail/templates/family';
 import { hashCode } from '../../secrets';
 import { requireFound } from '../access';
 import { logActivity } from '../activityLog';
@@ -26,12 +32,17 @@ import { blockActiveCard } from './cards';
 
 // The source is the record that a pupil made by signing up. The target is their record on the roster.
 
-/** On a day that both records booked, refunds the one that was not eaten; by default the source's. */
+/** On a day that both records booked, refunds an unserved meal: one that matches an allergy, or else the source's. */
 function refundDoubledBookings(tx: Transaction, authorId: string, sourceId: string, targetId: string): void {
+  const allergies = [sourceId, targetId].flatMap((id) => listAllergies(tx.db, id));
+  const matchesAllergy = (booking: Booking): boolean =>
+    findAllergyMatches(findOption(tx.db, booking.dishOptionId)?.allergens ?? null, allergies).length > 0;
+
   for (const sourceBooking of listLiveBookingsFrom(tx.db, sourceId, ALL_DATES.from)) {
     const targetBooking = findLiveBooking(tx.db, targetId, sourceBooking.date);
     if (!targetBooking) continue;
-    const surplus = [sourceBooking, targetBooking].find((booking) => booking.status !== 'served');
+    const unserved = [sourceBooking, targetBooking].filter((booking) => booking.status !== 'served');
+    const surplus = unserved.find(matchesAllergy) ?? unserved[0];
     if (surplus) releaseBooking(tx, authorId, surplus, null);
   }
 }
@@ -49,6 +60,14 @@ function moveAccount(tx: Transaction, authorId: string, sourceId: string, target
   });
 }
 
+/** Tells the target's guardians who is about to get access. */
+function announceNewAccess(tx: Transaction, sourceId: string, target: Profile): void {
+  queueFamilyMail(tx, target, loginAddedMail, {});
+  for (const guardian of listGuardians(tx.db, sourceId).filter(({ id }) => !isGuardian(tx.db, id, target.id))) {
+    queueFamilyMail(tx, target, guardianAddedMail, { guardianName: formatFullName(guardian) });
+  }
+}
+
 function mergeRecords(tx: Transaction, actor: Actor, sourceId: string, targetId: string): Profile {
   const { db, now } = tx;
   const source = requireFound(findPerson(db, sourceId));
@@ -58,6 +77,7 @@ function mergeRecords(tx: Transaction, actor: Actor, sourceId: string, targetId:
   if (!isSourceEligible || !isTargetEligible) throw new Refusal('cannot_merge');
 
   const targetGuardianAllergens = listGuardianAllergens(listAllergies(db, targetId));
+  announceNewAccess(tx, sourceId, target);
   refundDoubledBookings(tx, actor.id, sourceId, targetId);
   moveAccount(tx, actor.id, sourceId, targetId);
   if (findCurrentCard(db, targetId)?.status === 'active') blockActiveCard(tx, sourceId);

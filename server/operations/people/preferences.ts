@@ -1,4 +1,5 @@
 import type { Input, Output } from '@contract/endpoints';
+import type { Profile } from '@contract/models/people';
 import { Refusal } from '@contract/refusals';
 import { listGuardianAllergens, listRecordedAllergens } from '@contract/rules/allergies';
 import { getWindowState } from '@contract/rules/bookingWindow';
@@ -11,6 +12,8 @@ import { getAccount, setAccountLimits } from '../../db/repositories/accounts';
 import { deleteAllergy, listAllergies, saveAllergy } from '../../db/repositories/allergies';
 import { findPerson } from '../../db/repositories/people';
 import { findStandingOrder, listStandingFailures } from '../../db/repositories/standingOrders';
+import { queueFamilyMail } from '../../mail/queue';
+import { allergyRemovedMail } from '../../mail/templates/family';
 import { requireOwnDiner, requireVisibleDiner } from '../access';
 import { logActivity } from '../activityLog';
 import { reviewDinerAllergens } from '../bookings/allergyGuard';
@@ -43,14 +46,27 @@ export function getPreferences(
   };
 }
 
-function replaceAllergies(tx: Transaction, actor: Actor, dinerId: string, allergens: Allergen[]): void {
+function replaceAllergies(
+  tx: Transaction,
+  actor: Actor,
+  diner: Profile,
+  allergens: Allergen[],
+  expectedAllergens?: Allergen[],
+): void {
+  const dinerId = diner.id;
   // A manager acts for a guardian who has no account or is no longer linked.
   const setByGuardian = actor.id !== dinerId;
   const stored = listAllergies(tx.db, dinerId);
-  for (const allergy of stored.filter(({ allergen }) => !allergens.includes(allergen))) {
-    if (allergy.setByGuardian && !setByGuardian) throw new Refusal('guardian_only');
-    deleteAllergy(tx.db, dinerId, allergy.allergen);
+  if (expectedAllergens && expectedAllergens.join() !== listRecordedAllergens(stored).join())
+    throw new Refusal('allergies_changed');
+
+  const removed = stored.filter(({ allergen }) => !allergens.includes(allergen));
+  const removedGuardianAllergens = listGuardianAllergens(removed);
+  if (removedGuardianAllergens.length > 0) {
+    if (!setByGuardian) throw new Refusal('guardian_only');
+    queueFamilyMail(tx, diner, allergyRemovedMail, { allergens: removedGuardianAllergens });
   }
+  for (const { allergen } of removed) deleteAllergy(tx.db, dinerId, allergen);
   for (const allergen of allergens) saveAllergy(tx.db, dinerId, { allergen, setByGuardian }, actor.id, tx.now);
 
   // What the child confirmed for their own entry does not hold once a guardian has set that allergy.
@@ -67,14 +83,15 @@ export function changePreferences(
   actor: Actor,
   input: Input<'changePreferences'>,
 ): Output<'changePreferences'> {
-  const { id } = requireVisibleDiner(tx.db, actor, input.id);
+  const { id } = input;
+  const diner = requireVisibleDiner(tx.db, actor, id);
   const account = getAccount(tx.db, id);
   const { dailyCafeteriaCapCents = account.dailyCafeteriaCapCents, lowBalanceCents = account.lowBalanceCents } = input;
   if (dailyCafeteriaCapCents !== account.dailyCafeteriaCapCents && actor.id === id) throw new Refusal('guardian_only');
   setAccountLimits(tx.db, id, { dailyCafeteriaCapCents, lowBalanceCents });
 
   // Allergies first, so that the standing order chooses dishes with them in place.
-  if (input.allergens) replaceAllergies(tx, actor, id, input.allergens);
+  if (input.allergens) replaceAllergies(tx, actor, diner, input.allergens, input.expectedAllergens);
   if (input.standingWeekdays) {
     requireOwnDiner(tx.db, actor, id);
     if (input.standingWeekdays.length > 0 && findPerson(tx.db, id)?.rosterStatus === 'left')

@@ -3,8 +3,11 @@ import type { Input, Output } from '@contract/endpoints';
 import { isSameClass } from '@contract/rules/text';
 
 import type { Actor, Reader, Transaction } from '../../context';
+import { deleteLogin } from '../../db/repositories/logins';
 import { listNumberedPupils, listSchoolClasses } from '../../db/repositories/people';
 import { deletePupilCodes } from '../../db/repositories/pupilCodes';
+import { requirePupil } from '../access';
+import { endSessions } from '../accounts/sessions';
 import { logActivity } from '../activityLog';
 
 import { replaceCard } from './cards';
@@ -48,4 +51,17 @@ export function issueLetters(
     count: letters.length,
   });
   return { letters, expiresAt: getPupilCodeExpiry(tx.now), appUrl: `${tx.settings.publicUrl}${WEB_APP_PATH}/` };
+}
+
+/** For a login that a classmate claimed, or whose mailbox is gone. */
+export function removePupilLogin(
+  tx: Transaction,
+  actor: Actor,
+  { id }: Input<'removePupilLogin'>,
+): Output<'removePupilLogin'> {
+  const pupil = requirePupil(tx.db, id);
+  endSessions(tx, pupil.id);
+  deleteLogin(tx.db, pupil.id);
+  logActivity(tx, actor, 'loginRemoved', pupil.id);
+  return {};
 }

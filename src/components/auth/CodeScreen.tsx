@@ -51,7 +51,7 @@ export function CodeScreen({ purpose, email = '', knownPassword, onBack }: Props
           form={form}
           name="code"
           label={t('fields.code')}
-          inputMode={isInvitation ? 'text' : 'numeric'}
+          inputMode={purpose === 'verify' ? 'numeric' : 'text'}
           autoComplete="one-time-code"
           onSubmitEditing={() => submitForm()}
         />

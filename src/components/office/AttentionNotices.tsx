@@ -83,7 +83,13 @@ export function AttentionNotices(): ReactNode {
       {auditFailureCount > 0 && (
         <Notice tone="error" title={t('office.auditFailed', { count: auditFailureCount })} text={t('office.tellIt')} />
       )}
-      {status.hasBackupFailed && <Notice tone="error" title={t('office.backupFailed')} text={t('office.tellIt')} />}
+      {status.failingJobs.length > 0 && (
+        <Notice
+          tone="error"
+          title={t('office.jobsFailing', { names: status.failingJobs.join(', ') })}
+          text={t('office.tellIt')}
+        />
+      )}
       <GrowingList
         step={3}
         items={status.paymentProblems}

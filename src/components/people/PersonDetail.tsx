@@ -87,6 +87,15 @@ export function PersonDetail({ id, onClosed }: { id: string; onClosed: () => voi
       {diner && <GuardRows diner={diner} />}
       {diner && isPupil && <FreeMealsSection diner={diner} />}
       <SectionTitle title={t('privacy.title')} />
+      {isPupil && person.email !== null && (
+        <ConfirmButton
+          icon="key-outline"
+          label={t('people.removeLogin')}
+          question={{ text: t('people.removeLoginText', { email: person.email }), isDestructive: true }}
+          endpoint="removePupilLogin"
+          input={{ id }}
+        />
+      )}
       <DownloadButton label={t('privacy.export')} endpoint="exportPersonalData" input={{ id }} />
       <ConfirmButton
         icon="trash-outline"

@@ -13,19 +13,28 @@ import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useLocale } from '@/i18n/useLocale';
 import { allergenListSchema } from '@contract/fields';
 import type { Diner } from '@contract/models/diners';
-import { listGuardianAllergens, listRecordedAllergens } from '@contract/rules/allergies';
+import { listGuardianAllergens, listRecordedAllergens, sortAllergens } from '@contract/rules/allergies';
+import type { Allergen } from '@contract/vocabulary';
 
-const formSchema = z.object({ allergens: allergenListSchema });
+const formSchema = z.object({ added: allergenListSchema, removed: allergenListSchema });
 
 export function AllergiesSheet({ diner, onClose }: { diner: Diner; onClose: () => void }): ReactNode {
   const { t } = useLocale();
   const recorded = listRecordedAllergens(diner.allergies);
   const locked = useIsSelf(diner.id) ? listGuardianAllergens(diner.allergies) : [];
-  const form = useValidatedForm(formSchema, { allergens: recorded });
-  const { value: selected, onChange } = useController({ control: form.control, name: 'allergens' }).field;
+  // The form holds only the user's own changes, so that another guardian's entry made meanwhile is kept.
+  const form = useValidatedForm(formSchema, { added: [], removed: [] });
+  const { value: added, onChange: setAdded } = useController({ control: form.control, name: 'added' }).field;
+  const { value: removed, onChange: setRemoved } = useController({ control: form.control, name: 'removed' }).field;
+  const selected = sortAllergens([...recorded, ...added]).filter((allergen) => !removed.includes(allergen));
   const [hasConsented, setHasConsented] = useState(false);
   const save = useApiMutation('changePreferences', onClose);
-  const needsConsent = selected.some((allergen) => !recorded.includes(allergen));
+  const needsConsent = added.length > 0;
+
+  function changeSelection(allergens: Allergen[]): void {
+    setAdded(allergens.filter((allergen) => !recorded.includes(allergen)));
+    setRemoved(recorded.filter((allergen) => !allergens.includes(allergen)));
+  }
 
   return (
     <FormSheet
@@ -34,10 +43,10 @@ export function AllergiesSheet({ diner, onClose }: { diner: Diner; onClose: () =
       isDisabled={needsConsent && !hasConsented}
       form={form}
       write={save}
-      onSubmit={(values) => save.submit({ id: diner.id, ...values })}
+      onSubmit={() => save.submit({ id: diner.id, allergens: selected, expectedAllergens: recorded })}
       onClose={onClose}
     >
-      <AllergenChips selected={selected} locked={locked} onChange={onChange} />
+      <AllergenChips selected={selected} locked={locked} onChange={changeSelection} />
       {needsConsent && (
         <Card>
           <ToggleRow

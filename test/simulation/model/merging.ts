@@ -1,6 +1,6 @@
-import { findLiveBooking, releaseBooking } from './bookings';
+import { findLiveBooking, listAllergyMatches, releaseBooking } from './bookings';
 import { hasActiveCard } from './people';
-import { addToBalance, isLive, PredictedRefusal, requireOpenRecord, type Model, type Person } from './state';
+import { addToBalance, isLive, PredictedRefusal, requireOpenRecord, type Dish, type Model, type Person } from './state';
 
 /** A pupil who signed up without a code. */
 export function isMergeSource({ role, studentNumber, hasLeft, mergedInto }: Person) {
@@ -17,16 +17,18 @@ function getUnion<Item>(first: Item[], second: Item[]) {
 }
 
 function moveBookings(model: Model, source: Person, target: Person) {
+  const hasAllergyMatch = (dish: Dish) => [source, target].some((diner) => listAllergyMatches(diner, dish).length > 0);
   for (const booking of source.bookings) {
     const duplicate = isLive(booking) ? findLiveBooking(target, booking.date) : undefined;
-    const unserved = duplicate && [booking, duplicate].find(({ status }) => status !== 'served');
-    if (unserved) {
-      releaseBooking(unserved);
+    const unserved = duplicate ? [booking, duplicate].filter(({ status }) => status !== 'served') : [];
+    const surplus = unserved.find(({ dish }) => hasAllergyMatch(dish)) ?? unserved[0];
+    if (surplus) {
+      releaseBooking(surplus);
       model.recordEvent('doubled booking refunded');
     }
     booking.diner = target;
     // Two served meals are both paid for, and the target's remains the booking of that day.
-    const wereBothServed = duplicate && !unserved;
+    const wereBothServed = duplicate && !surplus;
     if (!wereBothServed) target.bookings.push(booking);
   }
 }
@@ -42,6 +44,16 @@ function moveSettings(source: Person, target: Person) {
   if (!target.hasLeft) target.standingOrder ??= source.standingOrder;
   source.guardians = [];
   source.standingOrder = null;
+}
+
+/** A replayed answer of the counter or the till no longer names a closed record. */
+function anonymizeStoredAnswers(model: Model, source: Person) {
+  for (const { body } of model.people.flatMap(({ answersByKey }) => [...answersByKey.values()])) {
+    const answer = body as { diner?: { id: string }; allergyMatches?: string[] };
+    if (answer.diner?.id !== source.id) continue;
+    Object.assign(answer.diner, { firstName: '', lastName: '', className: null });
+    answer.allergyMatches &&= [];
+  }
 }
 
 export function joinRecords(model: Model, source: Person, target: Person) {
@@ -62,6 +74,7 @@ export function joinRecords(model: Model, source: Person, target: Person) {
   for (const record of [...model.sales, ...model.payments]) {
     if (record.diner === source) record.diner = target;
   }
+  anonymizeStoredAnswers(model, source);
   target.answersByKey = source.answersByKey;
   target.hasLogin = true;
   source.hasLogin = false;
