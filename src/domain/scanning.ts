@@ -15,3 +15,12 @@ export function createRepeatFilter(): RepeatFilter {
     return !isInView && !isPaused;
   };
 }
+
+/** Ten digits, or a pass reference that has a letter in it. */
+const TRAILING_CODE_PATTERN = /(\d{10}|(?=\d*[A-Z])[A-Z\d]{8})$/;
+
+/** A keyboard-type reader appends its code to whatever was typed into the field. */
+export function splitReaderInput(text: string): { typedText: string; code: string | undefined } {
+  const trimmed = text.trim();
+  return { typedText: trimmed.replace(TRAILING_CODE_PATTERN, ''), code: TRAILING_CODE_PATTERN.exec(trimmed)?.[0] };
+}

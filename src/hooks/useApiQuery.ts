@@ -60,6 +60,11 @@ export function useApiPages<Name extends PagedName>(
   return { data: data?.pages, error, refetch, hasNextPage, loadNextPage };
 }
 
+/** Loads a read into the cache once. With no screen showing it, pushes do not repeat it. */
+export function prefetchRead<Name extends EndpointName>(name: Name, input: RawInput<Name>): void {
+  void queryClient.prefetchQuery({ queryKey: buildQueryKey(name, input), queryFn: () => callApi(name, input) });
+}
+
 /** Puts a write's result into a loaded read at once, and drops any older answer that is still on its way. */
 export function cacheRead<Name extends EndpointName>(
   name: Name,

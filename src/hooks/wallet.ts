@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { scheduleRefresh } from '@/api/queryCache';
 import { useLocale } from '@/i18n/useLocale';
-import { closeCheckoutPage, openCheckoutPage, RETURNS_TO_APP } from '@/services/checkout';
+import { closeCheckoutPage, openCheckoutPage, RETURNS_TO_APP, WAITS_FOR_SHEET } from '@/services/checkout';
 import { playHaptic } from '@/services/feedback';
 import { showSnackbar } from '@/stores/snackbar';
 import { trackTopUp, updateTopUp } from '@/stores/topUps';
@@ -17,6 +17,11 @@ const PAYMENT_POLL_MS = 2000;
 
 type TopUpChoice = { dinerId: string; amountCents: number; method: PaymentMethod };
 
+type TopUp = WriteState & {
+  startTopUp: (choice: TopUpChoice) => Promise<void>;
+  sheetProps: { isHidden?: boolean; onHidden?: () => void };
+};
+
 /** Also tracks the pending top-ups that the server knows, so that they show after a restart. */
 export function useWallet(dinerId: string): PagedRead<Output<'getWallet'>> {
   const wallet = useApiPages('getWallet', { dinerId });
@@ -30,27 +35,24 @@ export async function showCheckout(paymentId: string, checkoutUrl: string): Prom
   if (!(await openCheckoutPage(paymentId, checkoutUrl))) updateTopUp(paymentId, { blockedUrl: checkoutUrl });
 }
 
-export function useTopUp(onStarted: () => void): WriteState & { startTopUp: (choice: TopUpChoice) => Promise<void> } {
-  const { submit, isPending, error } = useApiMutation('startTopUp');
+/** Starts a payment, then replaces the sheet with the checkout. */
+export function useTopUp(closeSheet: () => void): TopUp {
+  const { submit, isPending, error, data } = useApiMutation('startTopUp');
 
-  async function startTopUp(choice: TopUpChoice): Promise<void> {
-    const result = await submit({ ...choice, returnToApp: RETURNS_TO_APP });
-    if (!result) return;
-    trackTopUp({
-      id: result.paymentId,
-      accountId: choice.dinerId,
-      amountCents: choice.amountCents,
-      method: choice.method,
-      status: 'pending',
-    });
-
-    const checkout = showCheckout(result.paymentId, result.checkoutUrl);
-    // iOS presents the browser from the open sheet, and would dismiss the two together.
-    if (RETURNS_TO_APP) await checkout;
-    onStarted();
+  function leaveForCheckout({ paymentId, checkoutUrl }: Output<'startTopUp'>): void {
+    void showCheckout(paymentId, checkoutUrl);
+    closeSheet();
   }
 
-  return { startTopUp, isPending, error };
+  async function startTopUp({ dinerId, amountCents, method }: TopUpChoice): Promise<void> {
+    const result = await submit({ dinerId, amountCents, method, returnToApp: RETURNS_TO_APP });
+    if (!result) return;
+    trackTopUp({ id: result.paymentId, accountId: dinerId, amountCents, method, status: 'pending' });
+    if (!WAITS_FOR_SHEET) leaveForCheckout(result);
+  }
+
+  const sheetProps = WAITS_FOR_SHEET && data ? { isHidden: true, onHidden: () => leaveForCheckout(data) } : {};
+  return { startTopUp, sheetProps, isPending, error };
 }
 
 /** Polls a pending payment, and reports its outcome. */

@@ -6,6 +6,9 @@ import { CHECKOUT_RETURN_URL } from '@contract/addresses';
 /** On a phone the checkout covers the app, and its return page closes it through our scheme. */
 export const RETURNS_TO_APP = Platform.OS !== 'web';
 
+/** iOS presents the browser from the topmost modal, and can dismiss neither while the other is moving. */
+export const WAITS_FOR_SHEET = Platform.OS === 'ios';
+
 let shownPaymentId: string | undefined;
 
 /**

@@ -4,7 +4,7 @@ import type { Payment } from '@contract/endpoints/wallet';
 
 /** A payment whose outcome the user has yet to see. */
 export type TrackedTopUp = Omit<Payment, 'createdAt'> & {
-  /** Set while the checkout page has not been opened. */
+  /** Set while the checkout page has not been opened. The provider's link opens only once. */
   blockedUrl?: string;
 };
 

@@ -121,3 +121,30 @@ test('a session that is ended elsewhere returns to the sign-in screen', async ({
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
+
+test('a mistyped address is corrected by going back from the code step', async ({ page, school }) => {
+  await page.goto(school.url);
+  await submitSignUp(page, 'typo@home.test');
+
+  await page.goBack();
+  await fillFields(page, { 'E-mail': 'mia@home.test' });
+  await getButton(page, 'Create account').click();
+  await expect(getText(page, /sent a mail to mia@home.test/)).toBeVisible();
+  await submitCode(page, await school.readMailedCode('mia@home.test'));
+
+  await expect(getBalance(page)).toHaveText('€0.00');
+});
+
+test('a sheet asks before typed text is discarded', async ({ page, school }) => {
+  await openAs(page, school, await school.createPupil(), '/profile');
+  await getButton(page, 'Change password').click();
+  await fillFields(page, { 'New password': 'another secret' });
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'New password' })).toHaveValue('another secret');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { TODAY, TOMORROW } from '../support/school';
 
-import { getBalance, getButton, getText, openAs, test } from './fixtures';
+import { getBalance, getButton, getText, holdWrites, openAs, openTab, test } from './fixtures';
 
 test('an open screen loses its Cancel button at 08:30', async ({ page, school }) => {
   const pupil = await school.createPupil();
@@ -100,4 +100,19 @@ test('over a holiday, Home says when lunch is back', async ({ page, school }) =>
 
   await expect(getText(page, 'Lunch is back on Monday 25 January')).toBeVisible();
   await expect(getButton(page, 'Friday 8 January, No service, Winter break')).toBeVisible();
+});
+
+test('a slow booking does not pull the user back from another screen', async ({ page, school }) => {
+  await school.publishDish();
+  const releaseResponse = await holdWrites(page, '/bookings');
+  await openAs(page, school, await school.createPupil());
+  await getButton(page, /^Friday 8 January/).click();
+  await getButton(page, /^Reserve/).click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Wallet');
+
+  releaseResponse();
+
+  await expect(getText(page, 'Booked for Friday: Baked salmon')).toBeVisible();
+  await expect(page).toHaveURL(/wallet$/);
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { TODAY, type Pupil } from '../support/school';
 
-import { getButton, getText, openAs, openTab, test } from './fixtures';
+import { getButton, getText, holdWrites, openAs, openTab, test } from './fixtures';
 
 let pupil: Pupil;
 
@@ -102,4 +102,47 @@ test('a sale is voided', async ({ page, school }) => {
 
   await expect(getText(page, 'Voided')).toBeVisible();
   expect(await pupil.getBalance()).toBe(5000);
+});
+
+test('a name left in the field does not swallow the next scan', async ({ page }) => {
+  await page.getByRole('textbox').fill('Weber');
+  await expect(getButton(page, /^Léa Weber/)).toBeVisible();
+
+  await typeAsReader(page, pupil.cardNumber);
+
+  await expect(getResult(page)).toContainText('Served at 07:00');
+});
+
+test('an unacknowledged allergy match survives a switch to the till', async ({ page }) => {
+  await pupil.patch(`/diners/${pupil.id}/preferences`, { allergens: ['fish'] });
+  await typeAsReader(page, pupil.cardNumber);
+  await expect(getResult(page)).toContainText('Allergy: Fish');
+
+  await openTab(page, 'Till');
+  await openTab(page, 'Meals');
+
+  await expect(getButton(page, 'Allergy seen, continue')).toBeVisible();
+});
+
+test('a second scan of a served meal still names the allergy', async ({ page, school }) => {
+  await pupil.patch(`/diners/${pupil.id}/preferences`, { allergens: ['fish'] });
+  await school.manager.post('/counter/scan', { code: pupil.cardNumber });
+
+  await typeAsReader(page, pupil.cardNumber);
+
+  await expect(getResult(page)).toContainText(/Already served.*Allergy: Fish/);
+});
+
+test('a scan during a slow sale is reported as not charged, and its amount is dropped', async ({ page }) => {
+  const releaseResponse = await holdWrites(page, '/till/sales');
+  await openTab(page, 'Till');
+
+  await typeAsReader(page, `1${pupil.cardNumber}`);
+  await typeAsReader(page, `1${pupil.cardNumber}`);
+  await expect(getText(page, 'Not charged')).toBeVisible();
+  releaseResponse();
+  await expect(getText(page, 'Paid €1.00')).toBeVisible();
+  await typeAsReader(page, `2${pupil.cardNumber}`);
+
+  await expect(getResult(page)).toContainText('Paid €2.00');
 });

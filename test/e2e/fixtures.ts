@@ -76,3 +76,14 @@ export async function fillFields(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values))
     await page.getByRole('textbox', { name, exact: true }).last().fill(value);
 }
+
+/** Delays POST requests to a path until the returned function is called. */
+export async function holdWrites(page: Page, path: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(`**${path}`, async (route) => {
+    if (route.request().method() === 'POST') await released;
+    await route.continue();
+  });
+  return release;
+}

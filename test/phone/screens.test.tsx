@@ -2,10 +2,12 @@ import '@/services/runtimeSetup';
 
 import { runInThisContext } from 'node:vm';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
+import * as WebBrowser from 'expo-web-browser';
+import { Modal, Platform } from 'react-native';
 
 import { queryClient } from '@/api/queryCache';
 import { useSessionStore } from '@/stores/session';
@@ -18,6 +20,7 @@ const WAIT = { timeout: 30_000 };
 let server: ReturnType<typeof startProcess>;
 
 jest.setTimeout(240_000);
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 beforeAll(async () => {
   // The preset replaces these with mocks of native modules. The socket stays silent.
@@ -79,6 +82,21 @@ it('books a lunch', async () => {
   await pressControl('button', /^Reserve for/);
 
   await expectText('Lunch is booked');
+});
+
+it('opens the checkout in the system browser, on iOS once the sheet has gone', async () => {
+  await signIn('pupil');
+  await pressControl('tab', 'Wallet');
+  await pressControl('button', 'Top up');
+
+  await pressControl('button', 'Pay €20.00');
+  if (Platform.OS === 'ios') {
+    await waitFor(() => expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false), WAIT);
+    expect(WebBrowser.openAuthSessionAsync).not.toHaveBeenCalled();
+    screen.UNSAFE_getByType(Modal).props.onDismiss();
+  }
+
+  await waitFor(() => expect(WebBrowser.openAuthSessionAsync).toHaveBeenCalledTimes(1), WAIT);
 });
 
 it("renders a family's tabs", async () => {

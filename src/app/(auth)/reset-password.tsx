@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { CodeScreen } from '@/components/auth/CodeScreen';
 import { EmailField } from '@/components/forms/FormFields';
@@ -15,10 +16,11 @@ export default function ResetPasswordScreen(): ReactNode {
   const { t } = useLocale();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useValidatedForm(ENDPOINTS.requestPasswordReset.input, { email });
+  const typedEmail = useWatch({ control: form.control, name: 'email' });
   const request = useApiMutation('requestPasswordReset');
   const submitForm = form.handleSubmit((values) => request.submit(values));
 
-  if (request.data) return <CodeScreen purpose="reset" email={form.getValues('email')} onBack={request.reset} />;
+  if (request.data) return <CodeScreen purpose="reset" email={typedEmail} onBack={request.reset} />;
   return (
     <Screen
       title={t('signIn.forgot')}

@@ -1,5 +1,6 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { CodeScreen } from '@/components/auth/CodeScreen';
 import { SIGN_UP_STEPS, SignUpStep, signUpFormSchema } from '@/components/auth/SignUpStep';
@@ -27,17 +28,19 @@ export default function SignUpScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const form = useValidatedForm(signUpFormSchema, EMPTY_FORM);
   const { isDirty } = useFormState({ control: form.control });
+  const [email, password] = useWatch({ control: form.control, name: ['email', 'password'] });
   const signUp = useApiMutation('signUp', () => setStepIndex(SIGN_UP_STEPS.length));
   const submitForm = form.handleSubmit((values) => signUp.submit({ ...values, language }));
   const step = SIGN_UP_STEPS[stepIndex];
   const isLastStep = stepIndex === SIGN_UP_STEPS.length - 1;
 
-  if (!step) {
-    const { email, password } = form.getValues();
+  // Every way back, Android's button included, goes to the previous step.
+  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+
+  if (!step)
     return (
       <CodeScreen purpose="verify" email={email} knownPassword={password} onBack={() => setStepIndex(stepIndex - 1)} />
     );
-  }
 
   async function goToNextStep(): Promise<void> {
     if (await form.trigger(step?.fields, { shouldFocus: true })) setStepIndex(stepIndex + 1);
@@ -59,7 +62,7 @@ export default function SignUpScreen(): ReactNode {
       }
     >
       <SignUpStep name={step.name} form={form} onSubmit={isLastStep ? submitForm : goToNextStep} />
-      <LeaveGuard hasChanges={isDirty} />
+      <LeaveGuard hasChanges={isDirty && stepIndex === 0} />
     </WizardFrame>
   );
 }

@@ -18,17 +18,18 @@ import type { Diner } from '@contract/models/diners';
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
 
-function StandingOrder({ diner }: { diner: Diner }): ReactNode {
+type Props = { diner: Diner; editedWeekdays: number[] | undefined; onEdit: (weekdays: number[] | undefined) => void };
+
+function StandingOrder({ diner, editedWeekdays, onEdit }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const read = useApiQuery('getPreferences', { id: diner.id });
   const preferences = read.data?.preferences;
-  const [editedWeekdays, setEditedWeekdays] = useState<number[]>();
   const weekdays = editedWeekdays ?? preferences?.standingWeekdays ?? [];
   const isPaused = preferences?.standingOrderPaused ?? false;
   const save = useApiMutation('changePreferences', (result) => {
     cacheRead('getPreferences', { id: diner.id }, () => result);
-    setEditedWeekdays(undefined);
+    onEdit(undefined);
     showSnackbar(t(result.preferences.standingWeekdays.length > 0 ? 'standing.saved' : 'standing.ended'));
   });
 
@@ -53,7 +54,7 @@ function StandingOrder({ diner }: { diner: Diner }): ReactNode {
           values={WEEKDAYS}
           getLabel={(weekday) => formatWeekday(weekday, 'weekday', locale)}
           selected={weekdays}
-          onChange={setEditedWeekdays}
+          onChange={onEdit}
         />
       )}
       {isPaused && <Notice icon="pause-circle-outline" title={t('standing.paused')} text={t('standing.pausedHint')} />}
@@ -61,11 +62,26 @@ function StandingOrder({ diner }: { diner: Diner }): ReactNode {
         <Notice key={date} title={formatDayTitle(date, locale)} text={t(`standing.failures.${code}`)} />
       ))}
       <Footnote text={t('standing.rules')} />
-      <LeaveGuard hasChanges={editedWeekdays !== undefined} />
     </Screen>
   );
 }
 
 export default function StandingOrderScreen(): ReactNode {
-  return <WithDiner>{(diner) => <StandingOrder key={diner.id} diner={diner} />}</WithDiner>;
+  // Kept per diner, so that switching child loses no edit.
+  const [edits, setEdits] = useState<Record<string, number[] | undefined>>({});
+  return (
+    <>
+      <WithDiner>
+        {(diner) => (
+          <StandingOrder
+            key={diner.id}
+            diner={diner}
+            editedWeekdays={edits[diner.id]}
+            onEdit={(weekdays) => setEdits((current) => ({ ...current, [diner.id]: weekdays }))}
+          />
+        )}
+      </WithDiner>
+      <LeaveGuard hasChanges={Object.values(edits).some((weekdays) => weekdays !== undefined)} />
+    </>
+  );
 }

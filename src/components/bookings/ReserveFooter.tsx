@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { SubmitButton } from '@/components/forms/WriteControls';
@@ -11,7 +11,8 @@ import { cacheBooking, useIsSelf } from '@/hooks/overview';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useLocale } from '@/i18n/useLocale';
 import { playHaptic } from '@/services/feedback';
-import { useBalanceCents } from '@/stores/balances';
+import { selectDiner, useBalanceCents } from '@/stores/balances';
+import { showSnackbar } from '@/stores/snackbar';
 import type { BookingResult } from '@contract/endpoints/bookings';
 import type { Diner } from '@contract/models/diners';
 import { isRefusal } from '@contract/refusals';
@@ -24,17 +25,12 @@ import { CancelButton } from './CancelButton';
 
 type Props = { diner: Diner; day: DinerDay; offer: Offer | undefined; now: Instant };
 
-function showConfirmation({ booking }: BookingResult): void {
-  playHaptic('success');
-  cacheBooking(booking);
-  router.replace(`/confirmation/${booking.id}`);
-}
-
 /** Reserves the chosen dish or, on a booked day, changes to it. Says why when it cannot. */
 export function ReserveFooter({ diner, day, offer, now }: Props): ReactNode {
   const locale = useLocale();
   const { t, formatMoney, formatDate } = locale;
   const { booking } = day;
+  const navigation = useNavigation();
   const balanceCents = useBalanceCents(diner);
   const isSelf = useIsSelf(diner.id);
   const [isConfirmingAllergy, setIsConfirmingAllergy] = useState(false);
@@ -50,6 +46,18 @@ export function ReserveFooter({ diner, day, offer, now }: Props): ReactNode {
   // A push can lower the balance just before the booking's own response arrives.
   const missingCents = write.isPending ? 0 : costCents - balanceCents;
   const needsGuardian = isSelf && isGuardianConfirmationRequired(newOffer?.allergyMatches ?? [], diner.allergies);
+
+  function showConfirmation({ booking: saved }: BookingResult): void {
+    playHaptic('success');
+    cacheBooking(saved);
+    // During a slow response the user may have left the screen, or switched to another child.
+    if (navigation.isFocused()) {
+      selectDiner(saved.dinerId);
+      router.replace(`/confirmation/${saved.id}`);
+    } else {
+      showSnackbar(t('confirmation.brief', { dish: saved.dishName, weekday: formatDate(saved.date, 'weekday') }));
+    }
+  }
 
   function sendChoice(): void {
     if (!newOffer) return;

@@ -5,9 +5,10 @@ import { Scanner } from '@/components/scanner/Scanner';
 import { TwoColumns } from '@/components/shell/TwoColumns';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/TextField';
+import { splitReaderInput } from '@/domain/scanning';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useMealLane } from '@/hooks/useMealLane';
+import type { MealLaneState } from '@/hooks/useMealLane';
 import { useReaderFocus, type LaneProps } from '@/hooks/useReaderFocus';
 import { useLocale } from '@/i18n/useLocale';
 import { useIsOnline } from '@/stores/connectivity';
@@ -19,10 +20,9 @@ import { MealResult } from './MealResult';
 
 const MIN_QUERY_LENGTH = 2;
 
-export function MealLane({ isActive, usesCamera }: LaneProps): ReactNode {
+export function MealLane({ lane, isActive, usesCamera }: LaneProps & { lane: MealLaneState }): ReactNode {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const lane = useMealLane();
   const isPaused = lane.needsAcknowledgement || !isOnline;
   const field = useReaderFocus({ isActive, usesCamera }, lane.needsAcknowledgement || lane.result);
   const [text, setText] = useState('');
@@ -32,11 +32,14 @@ export function MealLane({ isActive, usesCamera }: LaneProps): ReactNode {
   const foundMeals = isSearching ? search.data?.meals : undefined;
 
   function submitText(submittedText: string): void {
-    // Enter after a name leaves its matches to be tapped.
-    if (submittedText.trim() === '' || foundMeals?.length) return;
+    const { typedText, code } = splitReaderInput(submittedText);
+    const matches = query === submittedText.trim() ? foundMeals : undefined;
+    // Enter after a name leaves its matches to be tapped, also while they are still loading.
+    const isName = matches ? matches.length > 0 : code === undefined && !/\d/.test(typedText);
+    if (isName) return;
     setText('');
     if (lane.needsAcknowledgement) showSnackbar(t('counter.acknowledgeFirst'));
-    if (!isPaused) lane.scanCode(submittedText);
+    if (!isPaused) lane.scanCode(code ?? typedText);
   }
 
   function serveFoundMeal(bookingId: string): void {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { OnlineButton } from '@/components/forms/WriteControls';
 import { Button } from '@/components/ui/Button';
 import { describeError } from '@/domain/errors';
-import { formatDayTitle } from '@/domain/labels';
+import { formatDayTitle, joinFacts } from '@/domain/labels';
 import type { MealLaneState } from '@/hooks/useMealLane';
 import { useLocale } from '@/i18n/useLocale';
 import { isRefusal } from '@contract/refusals';
@@ -15,15 +15,11 @@ export function MealResult({ lane }: { lane: MealLaneState }): ReactNode {
   const { t, formatAllergens, formatTime } = locale;
   if (!lane.result) return null;
   const { error, diner, booking, allergyMatches = [] } = lane.result;
+  const allergyText = t('counter.allergy', { allergens: formatAllergens(allergyMatches) });
 
   if (lane.needsAcknowledgement) {
     return (
-      <ResultCard
-        tone="attention"
-        headline={t('counter.allergy', { allergens: formatAllergens(allergyMatches) })}
-        diner={diner}
-        detail={booking?.dishName}
-      >
+      <ResultCard tone="attention" headline={allergyText} diner={diner} detail={booking?.dishName}>
         <Button variant="quiet" label={t('counter.acknowledge')} onPress={lane.acknowledgeMatch} />
       </ResultCard>
     );
@@ -40,7 +36,11 @@ export function MealResult({ lane }: { lane: MealLaneState }): ReactNode {
         tone={tone}
         headline={headline}
         diner={diner}
-        detail={booking && isOtherDay ? formatDayTitle(booking.date, locale) : booking?.dishName}
+        detail={
+          booking && isOtherDay
+            ? formatDayTitle(booking.date, locale)
+            : joinFacts(booking?.dishName, allergyMatches.length > 0 ? allergyText : undefined)
+        }
       >
         {booking && isRefusal(error, 'meal_missed') && (
           <OnlineButton

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { ConfirmDialog } from '@/components/forms/ConfirmDialog';
 import { OnlineButton } from '@/components/forms/WriteControls';
@@ -7,7 +7,8 @@ import { Scanner } from '@/components/scanner/Scanner';
 import { TwoColumns } from '@/components/shell/TwoColumns';
 import { TextField } from '@/components/ui/TextField';
 import { describeError } from '@/domain/errors';
-import { parseSale, splitTillInput, type SaleEntry } from '@/domain/till';
+import { splitReaderInput } from '@/domain/scanning';
+import { parseSale, type SaleEntry } from '@/domain/till';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useReaderFocus, type LaneProps } from '@/hooks/useReaderFocus';
 import { useLocale } from '@/i18n/useLocale';
@@ -28,35 +29,45 @@ export function Till({ isActive, usesCamera }: LaneProps): ReactNode {
   const isOnline = useIsOnline();
   const [amountText, setAmountText] = useState('');
   const [cardText, setCardText] = useState('');
-  const [problem, setProblem] = useState<SaleEntry['problem']>();
+  const [problem, setProblem] = useState<SaleEntry['problem'] | 'notCharged'>();
   const [largeSale, setLargeSale] = useState<Input<'chargeSale'>>();
   const charge = useApiMutation('chargeSale', () => playHaptic('success'));
-  const amountField = useReaderFocus({ isActive, usesCamera }, charge.data ?? charge.error);
+  const amountField = useReaderFocus({ isActive, usesCamera }, problem ?? charge.data ?? charge.error);
   const cardField = useRef<TextInput>(null);
   const isPaused = !isOnline || charge.isPending || largeSale !== undefined;
 
   function sendSale(sale: Input<'chargeSale'>): void {
-    // With the amount gone, a second scan or a stray Enter cannot repeat the charge.
-    setAmountText('');
     setLargeSale(undefined);
     void charge.submit(sale);
   }
 
+  function dropLargeSale(): void {
+    setLargeSale(undefined);
+    setProblem('notCharged');
+  }
+
   function startSale(typedAmount: string, code: string): void {
+    // Every scan uses up the amount, so that it is neither charged again nor prefixed to the next one.
+    setAmountText('');
     setCardText('');
-    if (isPaused) return;
+    if (!charge.isPending) charge.reset();
     const entry = parseSale(typedAmount, code);
-    setProblem(entry.problem);
-    if (!entry.sale) playHaptic('warning');
+    setProblem(isPaused ? 'notCharged' : entry.problem);
+    if (isPaused || !entry.sale) playHaptic('warning');
     else if (entry.sale.amountCents > CONFIRM_ABOVE_CENTS) setLargeSale(entry.sale);
     else sendSale(entry.sale);
   }
 
+  function handleCameraScan(code: string): void {
+    // A phone's keypad would cover the result.
+    Keyboard.dismiss();
+    startSale(amountText, code);
+  }
+
   function submitAmount(text: string): void {
-    const parts = splitTillInput(text);
-    setAmountText(parts.amountText);
-    if (parts.code) startSale(parts.amountText, parts.code);
-    else if (parts.amountText !== '') cardField.current?.focus();
+    const { typedText, code } = splitReaderInput(text);
+    if (code) startSale(typedText, code);
+    else if (typedText !== '') cardField.current?.focus();
   }
 
   function changeAmount(text: string): void {
@@ -77,7 +88,7 @@ export function Till({ isActive, usesCamera }: LaneProps): ReactNode {
           blurOnSubmit={false}
           onSubmitEditing={({ nativeEvent }) => submitAmount(nativeEvent.text)}
         />
-        {isActive && usesCamera && <Scanner isPaused={isPaused} onScan={(code) => startSale(amountText, code)} />}
+        {isActive && usesCamera && <Scanner isPaused={isPaused} onScan={handleCameraScan} />}
         <TextField
           ref={cardField}
           label={t('fields.cardNumber')}
@@ -104,20 +115,20 @@ export function Till({ isActive, usesCamera }: LaneProps): ReactNode {
             text={t('till.confirmText', { limit: formatMoney(CONFIRM_ABOVE_CENTS) })}
             confirmLabel={t('till.charge')}
             onConfirm={() => sendSale(largeSale)}
-            onClose={() => setLargeSale(undefined)}
+            onClose={dropLargeSale}
           />
         )}
       </>
       <>
         {problem && <ResultCard tone="failure" headline={t(`till.problems.${problem}`)} />}
-        {!problem && charge.data && (
+        {charge.data && (
           <ResultCard
             tone="done"
             headline={t('till.paid', { amount: formatMoney(-charge.data.transaction.amountCents) })}
             diner={charge.data.diner}
           />
         )}
-        {!problem && charge.error && (
+        {charge.error && (
           <ResultCard
             tone={getErrorTone(charge.error)}
             headline={describeError(charge.error, locale)}

@@ -46,18 +46,3 @@ export function ConfirmDialog({
     </Overlay>
   );
 }
-
-export function DiscardDialog({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactNode {
-  const { t } = useLocale();
-  return (
-    <ConfirmDialog
-      isDestructive
-      title={t('discard.title')}
-      text={t('discard.text')}
-      confirmLabel={t('discard.confirm')}
-      dismissLabel={t('discard.keep')}
-      onConfirm={onDiscard}
-      onClose={onClose}
-    />
-  );
-}

@@ -3,11 +3,15 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { goBack } from '@/components/shell/navigation';
+import { useLocale } from '@/i18n/useLocale';
 
-import { DiscardDialog } from './ConfirmDialog';
+import { ConfirmDialog, type Question } from './ConfirmDialog';
+
+type Props = { hasChanges: boolean; isSaved?: boolean; question?: Partial<Question> };
 
 /** Asks before a screen with unsaved changes is left, by any way back. Leaves it once they are saved. */
-export function LeaveGuard({ hasChanges, isSaved = false }: { hasChanges: boolean; isSaved?: boolean }): ReactNode {
+export function LeaveGuard({ hasChanges, isSaved = false, question }: Props): ReactNode {
+  const { t } = useLocale();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
@@ -23,7 +27,16 @@ export function LeaveGuard({ hasChanges, isSaved = false }: { hasChanges: boolea
 
   return (
     blockedAction && (
-      <DiscardDialog onDiscard={() => discardChanges(blockedAction)} onClose={() => setBlockedAction(null)} />
+      <ConfirmDialog
+        isDestructive
+        title={t('discard.title')}
+        text={t('discard.text')}
+        confirmLabel={t('discard.confirm')}
+        dismissLabel={t('discard.keep')}
+        {...question}
+        onConfirm={() => discardChanges(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
     )
   );
 }

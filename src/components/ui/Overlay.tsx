@@ -18,12 +18,15 @@ type Props = {
   title: string;
   /** Called for the close button, the scrim, Escape and Android's back button. */
   onClose: () => void;
+  /** Hides the overlay while it is still mounted, so that iOS can call `onHidden` when it is gone. */
+  isHidden?: boolean;
+  onHidden?: () => void;
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** The one dialog and sheet. It is open while mounted. */
-export function Overlay({ kind, title, onClose, footer, children }: Props): ReactNode {
+export function Overlay({ kind, title, onClose, isHidden = false, onHidden, footer, children }: Props): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,6 +41,8 @@ export function Overlay({ kind, title, onClose, footer, children }: Props): Reac
       supportedOrientations={['portrait', 'landscape']}
       animationType={animationType}
       aria-label={title}
+      visible={!isHidden}
+      onDismiss={onHidden}
       onRequestClose={onClose}
     >
       <View

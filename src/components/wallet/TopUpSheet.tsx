@@ -46,7 +46,13 @@ export function TopUpSheet({
   );
 
   return (
-    <Overlay kind="sheet" title={t('topUp.titleFor', { name: diner.firstName })} onClose={onClose} footer={footer}>
+    <Overlay
+      kind="sheet"
+      title={t('topUp.titleFor', { name: diner.firstName })}
+      onClose={onClose}
+      footer={footer}
+      {...topUp.sheetProps}
+    >
       <Column isCentered>
         <Row gap={12}>
           <IconButton

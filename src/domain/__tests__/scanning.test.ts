@@ -1,5 +1,5 @@
-import { createRepeatFilter } from '../scanning';
-import { parseSale, splitTillInput } from '../till';
+import { createRepeatFilter, splitReaderInput } from '../scanning';
+import { parseSale } from '../till';
 
 describe('the repeat filter', () => {
   it('reports a code once while it stays in view, and again after it has left', () => {
@@ -30,8 +30,8 @@ describe('the till', () => {
     ['4021775308', '', '4021775308'],
     ['1.5K7M2QX4P', '1.5', 'K7M2QX4P'],
     ['12', '12', undefined],
-  ])('splits "%s" into an amount and a code', (text, amountText, code) => {
-    expect(splitTillInput(text)).toEqual({ amountText, code });
+  ])('splits "%s" into an amount and a code', (text, typedText, code) => {
+    expect(splitReaderInput(text)).toEqual({ typedText, code });
   });
 
   it.each([

@@ -29,7 +29,6 @@ export default function LettersScreen(): ReactNode {
       footer={
         hasClasses && (
           <PrintLettersButton
-            key={kind + className}
             variant="main"
             label={t('letters.print')}
             input={{ kind, className: className || undefined }}

@@ -6,6 +6,7 @@ import { Till } from '@/components/counter/Till';
 import { Screen, ScreenTitle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useMealLane } from '@/hooks/useMealLane';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useLocale } from '@/i18n/useLocale';
 
@@ -16,6 +17,8 @@ export default function CounterScreen(): ReactNode {
   const isFocused = useIsFocused();
   const [mode, setMode] = useState<(typeof MODES)[number]>('meals');
   const [usesCamera, setUsesCamera] = useState(true);
+  // Held here, so that an unacknowledged allergy match survives a switch to the till.
+  const lane = useMealLane();
   useScreenAwake(isFocused);
   return (
     <Screen isTab isWide>
@@ -28,7 +31,7 @@ export default function CounterScreen(): ReactNode {
       </ScreenTitle>
       <SegmentedControl values={MODES} selected={mode} getLabel={(value) => t(`counter.${value}`)} onSelect={setMode} />
       {mode === 'meals' ? (
-        <MealLane isActive={isFocused} usesCamera={usesCamera} />
+        <MealLane lane={lane} isActive={isFocused} usesCamera={usesCamera} />
       ) : (
         <Till isActive={isFocused} usesCamera={usesCamera} />
       )}
