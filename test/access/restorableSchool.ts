@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 
 import { configureDatabase, connectDatabase, type Database } from '../../server/db/database';
+import type { ImportParser } from '../../server/imports/importParser';
+import { parseFile } from '../../server/imports/parseFile';
 import { startSchool } from '../support/school';
 
 /** Each table's rows as JSON. Throttle counters are left out, because a refused request must count. */
@@ -12,6 +14,9 @@ export function readTables(db: Database) {
   );
   return Object.fromEntries(tableNames.map((name) => [name, JSON.stringify(db.getRows(`SELECT * FROM ${name}`))]));
 }
+
+/** The real parser without its worker thread, whose start-up would dominate thousands of runs. */
+const parseImport = ((kind, bytes, usesEuNumbers) => parseFile({ kind, bytes, usesEuNumbers })) as ImportParser;
 
 /** A school whose database, photos and provider checkouts can be compared and rolled back. */
 export async function startRestorableSchool() {
@@ -27,7 +32,7 @@ export async function startRestorableSchool() {
   };
   const loggedErrors: string[] = [];
   const logger = pino({ level: 'error' }, { write: (line) => loggedErrors.push(line) });
-  const school = await startSchool({ overrides: { photos, logger } });
+  const school = await startSchool({ overrides: { photos, logger, parseImport } });
   const { db, provider } = school;
 
   return {
