@@ -47,8 +47,12 @@ export function readSheetXml(workbook: Buffer) {
   return Buffer.from(unzipSync(workbook)[SHEET_ENTRY]!);
 }
 
+export function setArchiveEntry(workbook: Buffer, entryName: string, content: Buffer) {
+  return Buffer.from(zipSync({ ...unzipSync(workbook), [entryName]: new Uint8Array(content) }, { level: 1 }));
+}
+
 export function replaceSheetXml(workbook: Buffer, sheetXml: Buffer) {
-  return Buffer.from(zipSync({ ...unzipSync(workbook), [SHEET_ENTRY]: new Uint8Array(sheetXml) }, { level: 1 }));
+  return setArchiveEntry(workbook, SHEET_ENTRY, sheetXml);
 }
 
 /** `table` with up to three cells replaced or appended. */
@@ -61,9 +65,8 @@ function createTableArbitrary(table: Table): fc.Arbitrary<Table> {
   });
 }
 
-/** CSV files and workbooks with odd cells, or with damaged bytes in the text, the archive or the sheet's XML. */
-export async function createFileArbitrary(table: Table): Promise<fc.Arbitrary<Buffer | { workbookTable: Table }>> {
-  const workbook = await buildWorkbook(table);
+/** CSV files and workbooks with odd cells, and CSV files with damaged bytes. */
+export function createFileArbitrary(table: Table): fc.Arbitrary<Buffer | { workbookTable: Table }> {
   const csvArbitrary = fc
     .tuple(createTableArbitrary(table), fc.constantFrom(';', ',', '\t'), fc.boolean())
     .map((csvArguments) => buildCsv(...csvArguments));
@@ -73,6 +76,12 @@ export async function createFileArbitrary(table: Table): Promise<fc.Arbitrary<Bu
     // Workbooks are written asynchronously, which an arbitrary cannot do.
     { weight: 2, arbitrary: fc.record({ workbookTable: createTableArbitrary(table) }) },
     createCorruptionArbitrary(buildCsv(table)),
+  );
+}
+
+/** Damages the archive or the sheet's XML. Parsing these needs the import worker's time and memory limits. */
+export function createDamagedWorkbookArbitrary(workbook: Buffer) {
+  return fc.oneof(
     createCorruptionArbitrary(workbook),
     createCorruptionArbitrary(readSheetXml(workbook)).map((sheetXml) => replaceSheetXml(workbook, sheetXml)),
   );

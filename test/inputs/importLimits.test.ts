@@ -1,6 +1,16 @@
+import fc from 'fast-check';
+
 import { MEGABYTE, registerCappedServer } from './cappedServer';
-import { buildCsv, buildWorkbook, readSheetXml, replaceSheetXml, VALID_TABLES } from './importFiles';
-import { IS_FULL_SIZE } from './proofSize';
+import {
+  buildCsv,
+  buildWorkbook,
+  createDamagedWorkbookArbitrary,
+  readSheetXml,
+  replaceSheetXml,
+  setArchiveEntry,
+  VALID_TABLES,
+} from './importFiles';
+import { getRunParameters, IS_FULL_SIZE } from './proofSize';
 
 const server = registerCappedServer();
 
@@ -33,9 +43,10 @@ describe.each(KINDS)('a %s file', (kind) => {
     return [header, ...Array.from({ length: rowCount }, (_row, index) => ROW_BUILDERS[kind](index))];
   }
 
+  /** Pads an entry that is never parsed, because the worker's own limits give the same problem code. */
   async function buildPaddedWorkbook(paddingByteCount: number) {
     const workbook = await buildWorkbook(validTable);
-    return replaceSheetXml(workbook, Buffer.concat([readSheetXml(workbook), Buffer.alloc(paddingByteCount, ' ')]));
+    return setArchiveEntry(workbook, 'padding.xml', Buffer.alloc(paddingByteCount, ' '));
   }
 
   test('is limited to 5 MB', async () => {
@@ -54,6 +65,15 @@ describe.each(KINDS)('a %s file', (kind) => {
   test('that unpacks to more than 50 MB is refused', async () => {
     expect(await listRefusalCodes(await buildPaddedWorkbook(50 * MEGABYTE))).toEqual(['file_too_large']);
     expect((await sendFile(await buildPaddedWorkbook(MEGABYTE))).body.problems).toEqual([]);
+  });
+
+  test('that is a damaged workbook gets a preview', async () => {
+    await fc.assert(
+      fc.asyncProperty(createDamagedWorkbookArbitrary(await buildWorkbook(validTable)), async (file) => {
+        expect((await sendFile(file)).status).toBe(200);
+      }),
+      getRunParameters({ quick: 10, full: 40 }),
+    );
   });
 
   test('with a long header does not get it repeated in every problem', async () => {

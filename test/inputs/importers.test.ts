@@ -21,7 +21,7 @@ describe.each(['roster', 'menus'] as const)('the %s importer', (kind) => {
 
   async function assertForEveryFile(checkFile: (file: Buffer) => Promise<void>) {
     await fc.assert(
-      fc.asyncProperty(await createFileArbitrary(VALID_TABLES[kind]), async (source) => {
+      fc.asyncProperty(createFileArbitrary(VALID_TABLES[kind]), async (source) => {
         scenario.restoreState();
         await checkFile(Buffer.isBuffer(source) ? source : await buildWorkbook(source.workbookTable));
       }),
