@@ -97,3 +97,16 @@ test('a small workbook with a cell in the last row and column is refused', async
 
   expect(reply.status).toBe(422);
 });
+
+test.each([
+  ['column', 'r="B2"', 'r="ZZZZZZ2"'],
+  ['row', 'r="3"', 'r="4000000000"'],
+])('a workbook with an impossible %s reference is unreadable', async (_axis, reference, invalidReference) => {
+  const workbook = await buildWorkbook(VALID_TABLES.roster);
+  const sheetXml = readSheetXml(workbook).toString().replace(reference, invalidReference);
+  const file = replaceSheetXml(workbook, Buffer.from(sheetXml));
+
+  const { body } = await server.sendFields(server.managerToken, 'POST /roster/import', { file });
+
+  expect(body.problems).toMatchObject([{ code: 'unreadable_file' }]);
+});
