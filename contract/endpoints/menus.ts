@@ -13,6 +13,7 @@ import {
 } from '../fields';
 import { MAX_CAPACITY, MAX_DISHES_PER_DAY, MAX_MENU_RANGE_DAYS } from '../limits';
 import { dishOptionSchema, holidaySchema, menuDaySchema } from '../models/menus';
+import { countDaysBetween } from '../rules/calendar';
 
 export const dishInputSchema = z.object({
   id: idSchema.optional(),
@@ -56,7 +57,12 @@ export const menuEndpoints = {
     path: '/menus/copy',
     access: 'manager',
     summary: 'Copies days as drafts. A target day that has dishes or is closed is skipped.',
-    input: z.object({ sourceDate: dateSchema, targetDate: dateSchema, dayCount: z.int().min(1).max(7) }),
+    input: z
+      .object({ sourceDate: dateSchema, targetDate: dateSchema, dayCount: z.int().min(1).max(7) })
+      .refine(({ targetDate, dayCount }) => dayCount <= countDaysBetween(targetDate, '2100-01-01'), {
+        path: ['dayCount'],
+        message: 'the last target date must be before 2100',
+      }),
     output: z.object({ copiedDates: z.array(dateSchema), skippedDates: z.array(dateSchema) }),
   }),
   publishMenus: defineEndpoint({

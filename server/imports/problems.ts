@@ -12,9 +12,10 @@ export type ParsedFile<Row> = {
 
 export function createProblem(code: ImportProblemCode, line: number, column?: string, value?: string): ImportProblem {
   const quotedValue = value?.slice(0, MAX_QUOTED_LENGTH) || null;
-  const subject = [column, quotedValue && `"${quotedValue}"`].filter(Boolean).join(' ');
+  const quotedColumn = column?.slice(0, MAX_QUOTED_LENGTH) ?? null;
+  const subject = [quotedColumn, quotedValue && `"${quotedValue}"`].filter(Boolean).join(' ');
   const message = subject ? `${subject}: ${IMPORT_PROBLEMS[code]}` : IMPORT_PROBLEMS[code];
-  return { code, line, column: column ?? null, value: quotedValue, message };
+  return { code, line, column: quotedColumn, value: quotedValue, message };
 }
 
 export function createFailedFile(problems: ImportProblem[]): ParsedFile<never> {

@@ -11,6 +11,8 @@ export const MAX_HEADER_ROW = 30;
 
 const CSV_DELIMITERS = [';', '\t', ',', '|'];
 const MAX_RECORD_CHARACTERS = 100_000;
+/** The workbook reader takes any row or cell reference as an index, and allocates every cell before it. */
+const INVALID_REFERENCE_PATTERN = /<(?:\w+:)?(?:c|row)\b[^<>]*?\sr\s*=\s*["'](?![A-Z]{0,3}\d{1,7}["'])/;
 
 /** A row with at least one non-empty cell. */
 export type SheetRow = { line: number; cells: string[] };
@@ -89,6 +91,9 @@ function repackWorkbook(file: Uint8Array): Buffer {
       return true;
     },
   });
+  if (Object.values(entries).some((xml) => INVALID_REFERENCE_PATTERN.test(new TextDecoder().decode(xml)))) {
+    throw new FileError(createProblem('unreadable_file', 1));
+  }
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
 

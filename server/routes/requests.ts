@@ -26,6 +26,23 @@ export function authorizeRequest({ db, clock }: Services, access: keyof typeof A
   return caller;
 }
 
+/** A session can end while its request is uploading or queued, so it is checked now and inside each write. */
+export function bindServicesToSession(services: Services, caller: Caller): Services {
+  function requireLiveSession(): void {
+    if (!findCaller(services.db, caller.tokenHash, services.clock.getNow())) throw new Refusal('unauthorized');
+  }
+
+  requireLiveSession();
+  return {
+    ...services,
+    runWrite: (work) =>
+      services.runWrite((tx) => {
+        requireLiveSession();
+        return work(tx);
+      }),
+  };
+}
+
 function convertBodyError(error: unknown): Refusal {
   const { status, code } = error as { status?: number; code?: string };
   if (status === 413 || code === 'LIMIT_FILE_SIZE' || code === 'LIMIT_FIELD_VALUE')
@@ -35,9 +52,9 @@ function convertBodyError(error: unknown): Refusal {
 
 function createBodyMiddleware({ upload }: Endpoint): RequestHandler {
   if (!upload) return json({ limit: MAX_JSON_BODY_BYTES });
-  // busboy refuses a file as soon as it reaches `fileSize`, hence the extra byte.
+  // multer expands a field name such as `text[4294967294]` into an array, and iterating that blocks the event loop.
   return multer({
-    limits: { fileSize: upload.maxBytes + 1, files: 1, fields: 5, fieldSize: MAX_JSON_BODY_BYTES },
+    limits: { fileSize: upload.maxBytes, files: 1, fields: 5, fieldSize: MAX_JSON_BODY_BYTES, fieldNestingDepth: 0 },
   }).single(upload.field);
 }
 

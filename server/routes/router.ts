@@ -11,7 +11,7 @@ import type { FileResult, Services } from '../context';
 
 import type { Handler, PublicHandler } from './handlers';
 import { logRequest } from './requestLog';
-import { authorizeRequest, createBodyReader, parseInput, readIdempotencyKey } from './requests';
+import { authorizeRequest, bindServicesToSession, createBodyReader, parseInput, readIdempotencyKey } from './requests';
 import { sendFile, sendJson } from './responses';
 import { HANDLERS } from './table';
 import { createUploadLimit, type UploadLimit } from './uploadLimit';
@@ -33,7 +33,8 @@ function createRouteHandler(services: Services, name: EndpointName, reserveUploa
     const input = parseInput(endpoint, request);
     if (!caller) return (HANDLERS[name] as PublicHandler<object, unknown>)(services, input);
     const extras = { file: request.file?.buffer, idempotencyKey: readIdempotencyKey(endpoint, request, caller, input) };
-    return (HANDLERS[name] as Handler<object, unknown>)(services, caller, input, extras);
+    const requestServices = readBody ? bindServicesToSession(services, caller) : services;
+    return (HANDLERS[name] as Handler<object, unknown>)(requestServices, caller, input, extras);
   }
 
   return async (request, response) => {
