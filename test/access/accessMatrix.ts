@@ -120,6 +120,7 @@ export const ACCESS_MATRIX: [statuses: number[], requestName: string][] = [
   [[401, 403, 403, 403, 403, 403, 403, 200], 'POST /diners/:id/cards'],
   [[401, 403, 403, 403, 403, 403, 403, 200], 'POST /cards/:id/unblock'],
   [[401, 403, 403, 403, 403, 403, 403, 200], 'POST /diners/:id/merge'],
+  [[401, 403, 403, 403, 403, 403, 403, 200], 'DELETE /diners/:id/login'],
   [[401, 403, 403, 403, 403, 403, 403, 200], 'POST /roster/pupils'],
   [[401, 403, 403, 403, 403, 403, 403, 200], 'GET /roster/classes'],
   [[401, 403, 403, 403, 403, 403, 403, 200], 'POST /roster/letters'],

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { openSocket } from '../support/socketClient';
+
 import { CALLERS } from './accessMatrix';
 import { sendRawRequest } from './rawClient';
 import { openRawSocket } from './rawSocket';
 import { encodeRequest } from './requestEncoding';
 import { startScenario, type Scenario } from './scenario';
 import { buildValidRequests } from './validRequests';
-import { openSocket } from '../support/socketClient';
 
 const FAMILY = ['owner', 'guardian'];
 const CANTEEN = ['counter', 'manager'];

@@ -1,12 +1,13 @@
 import { WebSocket } from 'ws';
 
+import { createApiClient, requireOk } from '../support/apiClient';
+import { PASSWORD, TODAY } from '../support/school';
+import { openSocket } from '../support/socketClient';
+
 import { startStalledRequest } from './rawClient';
 import { encodeRequest } from './requestEncoding';
 import { startScenario, type Scenario } from './scenario';
 import { buildValidRequests } from './validRequests';
-import { createApiClient, requireOk } from '../support/apiClient';
-import { PASSWORD, TODAY } from '../support/school';
-import { openSocket } from '../support/socketClient';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const PASSWORD_CHANGE = { currentPassword: PASSWORD, newPassword: 'another password' };

@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 
-import { startRestorableSchool, type RestorableSchool } from './restorableSchool';
 import { hashPassword } from '../../server/passwords';
 import { buildForm, requireOk } from '../support/apiClient';
 import { NEXT_WEEK, PASSWORD, TODAY, TOMORROW, type User } from '../support/school';
+
+import { startRestorableSchool, type RestorableSchool } from './restorableSchool';
 
 type People = Awaited<ReturnType<typeof createPeople>>;
 

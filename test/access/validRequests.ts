@@ -1,7 +1,8 @@
-import type { Fields } from './requestEncoding';
-import type { Scenario } from './scenario';
 import { requireOk } from '../support/apiClient';
 import { DEFAULT_DISH, NEXT_WEEK, PASSWORD, TODAY, TOMORROW } from '../support/school';
+
+import type { Fields } from './requestEncoding';
+import type { Scenario } from './scenario';
 
 const ROSTER_FILE = 'Student number;First name;Last name;Class;Card number\nN1;Mia;Faber;6C1;4000000900\n';
 const MENU_FILE = 'Date;Name;Description;Allergens;Price;Capacity\n2027-03-01;Soup;Leek;milk;4,50;80\n';
@@ -127,6 +128,7 @@ export function buildValidRequests({ people, records, codes, photo }: Scenario):
     'POST /diners/:id/cards': { id, cardNumber: '4000000902' },
     'POST /cards/:id/unblock': { id: cardId },
     'POST /diners/:id/merge': { id, rosterDinerId: rosterPupil.id },
+    'DELETE /diners/:id/login': { id },
     'POST /roster/pupils': { studentNumber: 'N2', firstName: 'Mia', lastName: 'Faber', className: '6C1' },
     'GET /roster/classes': {},
     'POST /roster/letters': { kind: 'link' },

@@ -1,6 +1,7 @@
 import { mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { IS_FULL_SIZE } from './proofSize';
+import { listBackups } from '../../server/backups/catalog';
 import { getDatabaseFile } from '../../server/dataFiles';
 import { connectDatabase } from '../../server/db/database';
 import { sendRawRequest } from '../access/rawClient';
@@ -10,6 +11,8 @@ import { requireOk } from '../support/apiClient';
 import { createInstallation, type Installation } from '../support/installation';
 import { waitUntil } from '../support/processes';
 import { startSchool } from '../support/school';
+
+import { IS_FULL_SIZE } from './proofSize';
 
 export const MEGABYTE = 1024 * 1024;
 const HEAP_CAP_MEGABYTES = 256;
@@ -43,14 +46,16 @@ async function startCappedServer(installation: Installation) {
   const { url, environment } = installation;
   mkdirSync(environment.DATA_DIR);
   const databaseFile = getDatabaseFile(environment.DATA_DIR);
+  const backupDirectory = join(installation.directory, 'backups');
   const users = await seedDatabase(databaseFile);
   const { child, getOutput } = await installation.startServer({
     NODE_OPTIONS: `--max-old-space-size=${HEAP_CAP_MEGABYTES}`,
     LOG_LEVEL: 'error',
+    BACKUP_DIR: backupDirectory,
   });
 
   // The first backup is a child process, which would outlive a killed server.
-  await waitUntil(() => readFileTables(databaseFile).job_results!.includes('"backup"'));
+  await waitUntil(() => listBackups(backupDirectory).length > 0);
 
   return {
     ...users,

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import type { z } from 'zod';
 
+import { getEndpoint, type Fields } from '../access/requestEncoding';
+import type { Scenario } from '../access/scenario';
+import { buildValidRequests } from '../access/validRequests';
+
 import {
   anyValueArbitrary,
   createCorruptionArbitrary,
@@ -10,9 +14,6 @@ import {
   listPlausibleValues,
   textArbitrary,
 } from './values';
-import { getEndpoint, type Fields } from '../access/requestEncoding';
-import type { Scenario } from '../access/scenario';
-import { buildValidRequests } from '../access/validRequests';
 
 /** `value` with one leaf replaced, or with an array's elements repeated. */
 function createNestedMutationArbitrary(value: unknown, knownIds: string[]): fc.Arbitrary<unknown> {

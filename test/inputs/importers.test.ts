@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { encodeRequest, getEndpoint } from '../access/requestEncoding';
+import { startScenario, type Scenario } from '../access/scenario';
+
 import { sendCheckedRequest } from './checkedRequest';
 import { buildWorkbook, createFileArbitrary, VALID_TABLES } from './importFiles';
 import { getRunParameters } from './proofSize';
-import { encodeRequest, getEndpoint } from '../access/requestEncoding';
-import { startScenario, type Scenario } from '../access/scenario';
 
 let scenario: Scenario;
 beforeAll(async () => {

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import { ALLOWED_REQUESTS, sendCheckedRequest } from './checkedRequest';
-import { getRunParameters } from './proofSize';
-import { createCorruptionArbitrary, textArbitrary } from './values';
 import { encodeMultipart, type RawRequest } from '../access/rawClient';
 import { encodeRequest, getEndpoint } from '../access/requestEncoding';
 import { startScenario, type Scenario } from '../access/scenario';
 import { buildValidRequests, prepareRequest } from '../access/validRequests';
+
+import { ALLOWED_REQUESTS, sendCheckedRequest } from './checkedRequest';
+import { getRunParameters } from './proofSize';
+import { createCorruptionArbitrary, textArbitrary } from './values';
 
 const BODIES = [
   ...['', '{', 'null', '"text"', '[]', '[{}]', '{"a":1,}', '\ufeff{}', '{"id":1e999}', 'a=1&b=2'],

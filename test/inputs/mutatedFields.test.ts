@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { ALLOWED_REQUESTS, sendCheckedRequest, type CallerName } from './checkedRequest';
-import { createMutatedFieldsArbitrary } from './fieldMutations';
-import { getRunParameters } from './proofSize';
 import { encodeRequest, getEndpoint, type Fields } from '../access/requestEncoding';
 import { startScenario, type Scenario } from '../access/scenario';
 import { buildValidRequests, prepareRequest } from '../access/validRequests';
+
+import { ALLOWED_REQUESTS, sendCheckedRequest, type CallerName } from './checkedRequest';
+import { createMutatedFieldsArbitrary } from './fieldMutations';
+import { getRunParameters } from './proofSize';
 
 let scenario: Scenario;
 beforeAll(async () => {

@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 
-import { MEGABYTE, registerCappedServer } from './cappedServer';
 import { sendRawRequest, startStalledRequest } from '../access/rawClient';
 import { encodeRequest } from '../access/requestEncoding';
 import { waitUntil } from '../support/processes';
+
+import { MEGABYTE, registerCappedServer } from './cappedServer';
 
 const server = registerCappedServer();
 

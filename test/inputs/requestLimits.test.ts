@@ -1,9 +1,10 @@
 import { gzipSync } from 'node:zlib';
 
-import { MEGABYTE, registerCappedServer } from './cappedServer';
 import { encodeMultipart, sendRawRequest } from '../access/rawClient';
 import type { Fields } from '../access/requestEncoding';
 import { DEFAULT_DISH } from '../support/school';
+
+import { MEGABYTE, registerCappedServer } from './cappedServer';
 
 const server = registerCappedServer();
 

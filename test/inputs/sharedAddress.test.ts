@@ -1,11 +1,12 @@
 import { hash } from '@node-rs/argon2';
 
-import { IS_FULL_SIZE } from './proofSize';
 import { hashPassword } from '../../server/passwords';
 import { sendRawRequest } from '../access/rawClient';
 import { encodeRequest, type Fields } from '../access/requestEncoding';
 import { PASSWORD, startSchool, TODAY, type School } from '../support/school';
 import { openSocket } from '../support/socketClient';
+
+import { IS_FULL_SIZE } from './proofSize';
 
 const PUPIL_COUNT = 1200;
 /** The last sign-in waits for every other pupil's password hash. */

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { sendCheckedRequest } from './checkedRequest';
-import { getRunParameters } from './proofSize';
-import { anyValueArbitrary, textArbitrary } from './values';
 import { openRawSocket } from '../access/rawSocket';
 import { startScenario, type Scenario } from '../access/scenario';
 import { openSocket } from '../support/socketClient';
+
+import { sendCheckedRequest } from './checkedRequest';
+import { getRunParameters } from './proofSize';
+import { anyValueArbitrary, textArbitrary } from './values';
 
 const MAX_MESSAGE_BYTES = 1024;
 const RUN_PARAMETERS = getRunParameters({ quick: 50, full: 1000 });

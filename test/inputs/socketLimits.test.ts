@@ -1,10 +1,11 @@
 import { WebSocket } from 'ws';
 
-import { MEGABYTE, registerCappedServer } from './cappedServer';
-import { IS_FULL_SIZE } from './proofSize';
 import { openRawSocket } from '../access/rawSocket';
 import { waitUntil } from '../support/processes';
 import { openSocket } from '../support/socketClient';
+
+import { MEGABYTE, registerCappedServer } from './cappedServer';
+import { IS_FULL_SIZE } from './proofSize';
 
 const server = registerCappedServer();
 

@@ -1,9 +1,10 @@
-import { sendCheckedRequest, type CallerName } from './checkedRequest';
 import { encodeRequest, type Fields } from '../access/requestEncoding';
 import { startScenario, type Scenario } from '../access/scenario';
 import { buildValidRequests } from '../access/validRequests';
 import { requireOk } from '../support/apiClient';
 import { PASSWORD, TODAY } from '../support/school';
+
+import { sendCheckedRequest, type CallerName } from './checkedRequest';
 
 let scenario: Scenario;
 beforeAll(async () => {

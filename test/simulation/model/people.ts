@@ -13,8 +13,10 @@ function requirePupil(person: Person) {
   if (person.role !== 'student') throw new PredictedRefusal('pupils_only');
 }
 
-export function setAllergies(actor: Person, diner: Person, allergens: string[]) {
+export function setAllergies(actor: Person, diner: Person, allergens: string[], expectedAllergens = diner.allergens) {
   requireAccess(actor, diner);
+  if ([...expectedAllergens].sort().join() !== [...diner.allergens].sort().join())
+    throw new PredictedRefusal('allergies_changed');
   const removesGuardianEntry = diner.guardianAllergens.some((allergen) => !allergens.includes(allergen));
   if (actor === diner && removesGuardianEntry) throw new PredictedRefusal('guardian_only');
   diner.allergens = allergens;

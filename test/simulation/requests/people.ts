@@ -17,11 +17,12 @@ import { ALLERGENS, pickActor, pickDateRange, pickDiner } from './selection';
 const generateAllergyEdit: RequestGenerator = (context) => {
   const diner = pickDiner(context);
   const allergens = context.random.pickSubset(ALLERGENS, 0.2);
+  const expectedAllergens = context.random.pickItem([undefined, diner.allergens, diner.allergens, allergens]);
   return {
     endpoint: 'changePreferences',
     actor: pickActor(context, diner),
-    input: { id: diner.id, allergens },
-    predictBody: (actor) => setAllergies(actor, diner, allergens),
+    input: { id: diner.id, allergens, expectedAllergens },
+    predictBody: (actor) => setAllergies(actor, diner, allergens, expectedAllergens),
   };
 };
 
