@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { PASSWORD } from '../support/school';
 
-import { fillFields, getBalance, getButton, getText, openAs, openTab, test } from './fixtures';
+import { fillFields, getBalance, getButton, getText, openAs, openTab, pressBrowserBack, test } from './fixtures';
 import { submitCode, submitSignIn, submitSignUp, topUpFromWallet } from './flows';
 
 test('a newcomer signs up, tops up, books, cancels and finds it in History', async ({ page, school }) => {
@@ -126,7 +126,7 @@ test('a mistyped address is corrected by going back from the code step', async (
   await page.goto(school.url);
   await submitSignUp(page, 'typo@home.test');
 
-  await page.goBack();
+  await pressBrowserBack(page);
   await fillFields(page, { 'E-mail': 'mia@home.test' });
   await getButton(page, 'Create account').click();
   await expect(getText(page, /sent a mail to mia@home.test/)).toBeVisible();

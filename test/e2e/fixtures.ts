@@ -87,3 +87,10 @@ export async function holdWrites(page: Page, path: string) {
   });
   return release;
 }
+
+/** Unlike `page.goBack`, does not wait for a navigation that the app may cancel. */
+export async function pressBrowserBack(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { TODAY } from '../support/school';
 
-import { fillFields, getButton, getText, openAs, test } from './fixtures';
+import { fillFields, getButton, getText, openAs, pressBrowserBack, test } from './fixtures';
 import { addDish, readPrintedHtml } from './flows';
 
 test('a dish typed with the price 2,9 is published at €2.90', async ({ page, school }) => {
@@ -40,6 +40,17 @@ test('leaving an edited dish asks before the text is lost', async ({ page, schoo
   await getButton(page, 'Keep editing').click();
   await expect(page.getByLabel('Name')).toHaveValue('Soup');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('heading', { name: 'Menus' })).toBeVisible();
+});
+
+test("the browser's Back button asks too", async ({ page, school }) => {
+  await openAs(page, school, school.manager, '/menus');
+  await getButton(page, 'Add a dish').click();
+  await page.getByLabel('Name').pressSequentially('Soup');
+
+  await pressBrowserBack(page);
   await getButton(page, 'Discard').click();
 
   await expect(page.getByRole('heading', { name: 'Menus' })).toBeVisible();

@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -10,6 +9,7 @@ import { goBack } from '@/components/shell/navigation';
 import { WizardFrame } from '@/components/shell/WizardFrame';
 import { Button } from '@/components/ui/Button';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useLeaveInterception } from '@/hooks/useLeaveInterception';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useLocale } from '@/i18n/useLocale';
 
@@ -35,7 +35,7 @@ export default function SignUpScreen(): ReactNode {
   const isLastStep = stepIndex === SIGN_UP_STEPS.length - 1;
 
   // Every way back, Android's button included, goes to the previous step.
-  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+  useLeaveInterception(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   if (!step)
     return (

@@ -1,8 +1,7 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { goBack } from '@/components/shell/navigation';
+import { useLeaveInterception } from '@/hooks/useLeaveInterception';
 import { useLocale } from '@/i18n/useLocale';
 
 import { ConfirmDialog, type Question } from './ConfirmDialog';
@@ -12,21 +11,20 @@ type Props = { hasChanges: boolean; isSaved?: boolean; question?: Partial<Questi
 /** Asks before a screen with unsaved changes is left, by any way back. Leaves it once they are saved. */
 export function LeaveGuard({ hasChanges, isSaved = false, question }: Props): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+  const [attempt, setAttempt] = useState<{ leaveScreen: () => void } | null>(null);
+  useLeaveInterception(hasChanges && !isSaved, (leaveScreen) => setAttempt({ leaveScreen }));
 
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);
 
-  function discardChanges(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
+  function discardChanges(): void {
+    setAttempt(null);
+    attempt?.leaveScreen();
   }
 
   return (
-    blockedAction && (
+    attempt && (
       <ConfirmDialog
         isDestructive
         title={t('discard.title')}
@@ -34,8 +32,8 @@ export function LeaveGuard({ hasChanges, isSaved = false, question }: Props): Re
         confirmLabel={t('discard.confirm')}
         dismissLabel={t('discard.keep')}
         {...question}
-        onConfirm={() => discardChanges(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+        onConfirm={discardChanges}
+        onClose={() => setAttempt(null)}
       />
     )
   );
