@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { copyFile, link, mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync, fdatasyncSync } from 'node:fs';
+import { copyFile, link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { DAY_MS, type Instant } from '@contract/rules/calendar';
@@ -13,15 +13,25 @@ import { buildBackupName, listBackups, selectSurplusBackups, type BackupReason }
 export const CUT_OFF_FILE_NAME = 'cut-off.txt';
 
 const PARTIAL_SUFFIX = '.partial';
-const ALL_PAGES = 0x7fffffff;
+const PAGES_PER_STEP = 500;
 
 async function copyDatabase(sourceFile: string, targetFile: string): Promise<void> {
   const source = connectDatabase(sourceFile, { fileMustExist: true });
+  const target = await open(targetFile, 'w');
+
+  /** One flush at the end would hold up the server's commits on the same disk. */
+  function flushStep(): number {
+    fdatasyncSync(target.fd);
+    return PAGES_PER_STEP;
+  }
+
   try {
-    // One step reads one snapshot. Smaller steps would restart after every write by the server.
-    await source.connection.backup(targetFile, { progress: () => ALL_PAGES });
+    // An open read transaction pins one snapshot. Without it, each write by the server restarts the copy.
+    source.connection.exec('BEGIN; SELECT count(*) FROM sqlite_schema');
+    await source.connection.backup(targetFile, { progress: flushStep });
   } finally {
     source.connection.close();
+    await target.close();
   }
   // Without WAL the copy is a single file, which also opens on read-only media.
   const copy = connectDatabase(targetFile);

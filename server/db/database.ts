@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 
 const BUSY_TIMEOUT_MS = 5000;
 const PAGE_CACHE_KIB = 32_000;
+/** Four times SQLite's default: under load, a page that changes often is copied back once. */
+const CHECKPOINT_PAGE_COUNT = 4000;
 
 /** A connection that prepares each SQL text once. */
 export type Database = {
@@ -48,6 +50,7 @@ export function configureDatabase({ connection }: Database): void {
   connection.pragma('journal_mode = WAL');
   // better-sqlite3 defaults to NORMAL in WAL mode, where a power cut can lose a confirmed commit.
   connection.pragma('synchronous = FULL');
+  connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   connection.pragma('foreign_keys = ON');
   connection.pragma('temp_store = MEMORY');
   // Overwrites erased personal data where that costs no extra I/O.

@@ -1,7 +1,7 @@
 import type { Database } from './database';
 
 /** Bounds how long one batch blocks the event loop. */
-const MAX_BATCH_DURATION_MS = 20;
+const MAX_BATCH_DURATION_MS = 30;
 
 type PendingWrite = { work: () => unknown; resolve: (value: never) => void; reject: (error: unknown) => void };
 

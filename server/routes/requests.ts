@@ -5,11 +5,13 @@ import { ACCESS_ROLES, type Endpoint } from '@contract/endpoint';
 import { idSchema } from '@contract/fields';
 import { MAX_JSON_BODY_BYTES } from '@contract/limits';
 import { Refusal } from '@contract/refusals';
+import type { Instant } from '@contract/rules/calendar';
 import type { Role } from '@contract/vocabulary';
 
 import type { Caller, Services } from '../context';
+import type { Database } from '../db/database';
 import type { IdempotencyKey } from '../db/repositories/idempotencyKeys';
-import { findCaller } from '../db/repositories/logins';
+import { findCaller, hasLiveSession } from '../db/repositories/logins';
 import { hashText } from '../secrets';
 
 const MAX_REPORTED_ISSUES = 10;
@@ -26,18 +28,17 @@ export function authorizeRequest({ db, clock }: Services, access: keyof typeof A
   return caller;
 }
 
-/** A session can end while its request is uploading or queued, so it is checked now and inside each write. */
-export function bindServicesToSession(services: Services, caller: Caller): Services {
-  function requireLiveSession(): void {
-    if (!findCaller(services.db, caller.tokenHash, services.clock.getNow())) throw new Refusal('unauthorized');
-  }
+export function requireLiveSession(db: Database, caller: Caller, now: Instant): void {
+  if (!hasLiveSession(db, caller.tokenHash, now)) throw new Refusal('unauthorized');
+}
 
-  requireLiveSession();
+/** A session can end while its request is arriving or queued, so each write checks it again. */
+export function bindServicesToSession(services: Services, caller: Caller): Services {
   return {
     ...services,
     runWrite: (work) =>
       services.runWrite((tx) => {
-        requireLiveSession();
+        requireLiveSession(tx.db, caller, tx.now);
         return work(tx);
       }),
   };

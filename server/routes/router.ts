@@ -11,7 +11,14 @@ import type { FileResult, Services } from '../context';
 
 import type { Handler, PublicHandler } from './handlers';
 import { logRequest } from './requestLog';
-import { authorizeRequest, bindServicesToSession, createBodyReader, parseInput, readIdempotencyKey } from './requests';
+import {
+  authorizeRequest,
+  bindServicesToSession,
+  createBodyReader,
+  parseInput,
+  readIdempotencyKey,
+  requireLiveSession,
+} from './requests';
 import { sendFile, sendJson } from './responses';
 import { HANDLERS } from './table';
 import { createUploadLimit, type UploadLimit } from './uploadLimit';
@@ -32,6 +39,8 @@ function createRouteHandler(services: Services, name: EndpointName, reserveUploa
 
     const input = parseInput(endpoint, request);
     if (!caller) return (HANDLERS[name] as PublicHandler<object, unknown>)(services, input);
+    // An import's preview writes nothing, and its upload can take minutes.
+    if (endpoint.upload) requireLiveSession(services.db, caller, services.clock.getNow());
     const extras = { file: request.file?.buffer, idempotencyKey: readIdempotencyKey(endpoint, request, caller, input) };
     const requestServices = readBody ? bindServicesToSession(services, caller) : services;
     return (HANDLERS[name] as Handler<object, unknown>)(requestServices, caller, input, extras);

@@ -230,7 +230,7 @@ CREATE TABLE payments (
   credited_at TEXT CHECK ((credited_at IS NOT NULL) = (status = 'succeeded'))
 ) STRICT;
 CREATE INDEX payments_by_payer ON payments (payer_id, status);
-CREATE INDEX unpaid_payments ON payments (account_id) WHERE status <> 'succeeded';
+CREATE INDEX payments_by_account ON payments (account_id);
 CREATE INDEX payments_by_next_check ON payments (next_check_at) WHERE next_check_at IS NOT NULL;
 CREATE INDEX payments_by_credit_time ON payments (credited_at) WHERE credited_at IS NOT NULL;
 CREATE INDEX payments_with_problem ON payments (created_at) WHERE problem IS NOT NULL;
@@ -357,7 +357,7 @@ CREATE TABLE support_messages (
 CREATE INDEX support_messages_by_thread ON support_messages (thread_owner_id);
 CREATE INDEX unread_support_messages ON support_messages (thread_owner_id, author_id) WHERE read_at IS NULL;
 
--- JSON results of jobs: the audit, backups, the terminal's payment methods.
+-- JSON results of jobs: the audit and the terminal's payment methods.
 CREATE TABLE job_results (
   name TEXT PRIMARY KEY,
   result TEXT NOT NULL

@@ -54,6 +54,10 @@ export function findCaller(db: Database, tokenHash: string, now: Instant): Calle
   );
 }
 
+export function hasLiveSession(db: Database, tokenHash: string, now: Instant): boolean {
+  return db.getValue('SELECT 1 FROM sessions WHERE token_hash = ? AND expires_at > ?', tokenHash, now) === 1;
+}
+
 export function deleteSession(db: Database, tokenHash: string): void {
   db.execute('DELETE FROM sessions WHERE token_hash = ?', tokenHash);
 }

@@ -5,7 +5,9 @@ import type { Database } from '../database';
 const BATCH_SIZE = 500;
 
 /** Rows go once `column` is more than `retentionDays` in the past. */
-const RETENTION_RULES = [
+type RetentionRule = { table: string; column: string; retentionDays: number };
+
+export const RETENTION_RULES: RetentionRule[] = [
   { table: 'sessions', column: 'expires_at', retentionDays: 0 },
   // An expired sign-up can still have its code resent.
   { table: 'sign_ups', column: 'expires_at', retentionDays: 7 },
@@ -18,14 +20,10 @@ const RETENTION_RULES = [
   { table: 'outbox', column: 'iif(next_attempt_at IS NULL, created_at, NULL)', retentionDays: 30 },
 ];
 
-/** Deletes up to BATCH_SIZE dead rows per table and returns how many went. */
-export function deleteExpiredRows(db: Database, now: Instant): number {
-  let rowCount = 0;
-  for (const { table, column, retentionDays } of RETENTION_RULES) {
-    rowCount += db.execute(
-      `DELETE FROM ${table} WHERE ${column} <= ? LIMIT ${BATCH_SIZE}`,
-      addMilliseconds(now, -retentionDays * DAY_MS),
-    );
-  }
-  return rowCount;
+/** Deletes up to BATCH_SIZE dead rows and returns how many went. */
+export function deleteExpiredRows(db: Database, { table, column, retentionDays }: RetentionRule, now: Instant): number {
+  return db.execute(
+    `DELETE FROM ${table} WHERE ${column} <= ? LIMIT ${BATCH_SIZE}`,
+    addMilliseconds(now, -retentionDays * DAY_MS),
+  );
 }

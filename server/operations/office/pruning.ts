@@ -1,9 +1,11 @@
 import type { Services } from '../../context';
-import { deleteExpiredRows } from '../../db/repositories/pruning';
+import { deleteExpiredRows, RETENTION_RULES } from '../../db/repositories/pruning';
 
 export async function pruneExpiredRows(services: Services): Promise<void> {
-  let deletedCount: number;
-  do {
-    deletedCount = await services.runWrite((tx) => deleteExpiredRows(tx.db, tx.now));
-  } while (deletedCount > 0 && !services.shutdownSignal.aborted);
+  for (const rule of RETENTION_RULES) {
+    let deletedCount = Infinity;
+    while (deletedCount > 0 && !services.shutdownSignal.aborted) {
+      deletedCount = await services.runWrite((tx) => deleteExpiredRows(tx.db, rule, tx.now));
+    }
+  }
 }

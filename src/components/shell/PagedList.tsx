@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -22,6 +22,22 @@ type Props<Item> = {
   children?: ReactNode;
 };
 
+type RowProps<Item> = Pick<Props<Item>, 'renderItem' | 'getSectionTitle'> & { item: Item; previous: Item | undefined };
+
+function PagedRow<Item>({ item, previous, renderItem, getSectionTitle }: RowProps<Item>): ReactNode {
+  const title = getSectionTitle?.(item);
+  const startsSection = title !== undefined && (!previous || getSectionTitle?.(previous) !== title);
+  return (
+    <Column style={styles.block}>
+      {startsSection && <SectionTitle title={title} />}
+      {renderItem(item)}
+    </Column>
+  );
+}
+
+// FlatList renders every mounted row again as it scrolls or grows.
+const MemoizedRow = memo(PagedRow) as typeof PagedRow;
+
 /** A virtualised list with its loading, empty, error and offline states. It loads more as it scrolls. */
 export function PagedList<Item extends { id: string }>({
   read,
@@ -42,14 +58,13 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
-    const previous = items?.[index - 1];
-    const title = getSectionTitle?.(item);
-    const startsSection = title !== undefined && (!previous || getSectionTitle?.(previous) !== title);
     return (
-      <Column style={styles.block}>
-        {startsSection && <SectionTitle title={title} />}
-        {renderItem(item)}
-      </Column>
+      <MemoizedRow
+        item={item}
+        previous={items?.[index - 1]}
+        renderItem={renderItem}
+        getSectionTitle={getSectionTitle}
+      />
     );
   }
 
@@ -59,6 +74,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       renderItem={renderRow}
       windowSize={7}
+      maxToRenderPerBatch={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[getContentStyle(), styles.content]}
       refreshing={isRefreshing && isOnline}
