@@ -32,10 +32,8 @@ export const BOOKING_STATUSES = ['booked', 'cancelled', 'served', 'missed'] as c
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 export const TRANSACTION_TYPES = ['topup', 'booking', 'refund', 'cafeteria', 'adjustment', 'transfer'] as const;
-export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
 export const ADJUSTMENT_KINDS = ['cash', 'payout', 'chargeback', 'correction'] as const;
-export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export const PAYMENT_METHODS = ['card', 'payconiq', 'wero'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];

@@ -26,7 +26,7 @@ export type PaymentProblem = z.infer<typeof paymentProblemSchema>;
 const mailProblemSchema = z.object({ recipient: z.string(), mailCount: z.int(), since: instantSchema });
 export type MailProblem = z.infer<typeof mailProblemSchema>;
 
-export const AUDIT_CHECKS = ['balance', 'seats', 'doubleBooking', 'charge', 'refund', 'credit'] as const;
+const AUDIT_CHECKS = ['balance', 'seats', 'doubleBooking', 'charge', 'refund', 'credit'] as const;
 
 const auditResultSchema = z.object({
   finishedAt: instantSchema,
@@ -34,7 +34,7 @@ const auditResultSchema = z.object({
 });
 export type AuditResult = z.infer<typeof auditResultSchema>;
 
-export const ACTIVITY_ACTIONS = [
+const ACTIVITY_ACTIONS = [
   'cash',
   'payout',
   'chargeback',

@@ -28,7 +28,6 @@ const preferencesSchema = settableSchema.extend({
   /** Open days that the standing order could not book. */
   standingFailures: z.array(standingFailureSchema),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
 
 const alertsSchema = z.object({ alerts: z.record(z.enum(ALERT_KINDS), z.boolean()) });
 

@@ -19,7 +19,7 @@ export const dishOptionSchema = z.object({
 });
 export type DishOption = z.infer<typeof dishOptionSchema>;
 
-export const classClosureSchema = z.object({ className: z.string(), reason: z.string() });
+const classClosureSchema = z.object({ className: z.string(), reason: z.string() });
 export type ClassClosure = z.infer<typeof classClosureSchema>;
 
 export const menuDaySchema = z.object({

@@ -14,7 +14,7 @@ import {
 
 const SCHOOL_TIME_ZONE = 'Europe/Luxembourg';
 export const DEADLINE_TIME = '08:30';
-export const SERVICE_END_TIME = '15:00';
+const SERVICE_END_TIME = '15:00';
 
 // The zone's offset changes only on a full UTC hour, and asking Intl for it is slow.
 const getOffsetMsForHour = memoizeByKey(

@@ -14,7 +14,7 @@ export type SaferpaySettings = {
 
 const errorSchema = z.object({ ErrorName: z.string() });
 
-export class SaferpayError extends Error {
+class SaferpayError extends Error {
   readonly errorName: string;
 
   constructor(path: string, status: number, errorName: string) {

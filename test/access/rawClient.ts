@@ -16,7 +16,7 @@ export type RawRequest = {
 };
 
 /** Sends the headers and leaves the body to the caller. Unlike `fetch`, it does not normalise `path`. */
-export function openRequest(serverUrl: string, { method, path, token, headers, body, timeoutMs }: RawRequest) {
+function openRequest(serverUrl: string, { method, path, token, headers, body, timeoutMs }: RawRequest) {
   const outgoing = request(serverUrl, {
     method,
     path,
@@ -78,5 +78,3 @@ export function encodeMultipart(parts: [name: string, value: string | Buffer][])
     body: Buffer.concat([...chunks, `--${BOUNDARY}--\r\n`].map((chunk) => Buffer.from(chunk))),
   };
 }
-
-export type RawReply = Awaited<ReturnType<typeof sendRawRequest>>;

@@ -10,9 +10,8 @@ import { readTables } from '../access/restorableSchool';
 import { requireOk } from '../support/apiClient';
 import { createInstallation, type Installation } from '../support/installation';
 import { waitUntil } from '../support/processes';
+import { IS_FULL_SIZE } from '../support/proofSize';
 import { startSchool } from '../support/school';
-
-import { IS_FULL_SIZE } from './proofSize';
 
 export const MEGABYTE = 1024 * 1024;
 const HEAP_CAP_MEGABYTES = 256;

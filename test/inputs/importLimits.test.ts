@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { IS_FULL_SIZE } from '../support/proofSize';
+
 import { MEGABYTE, registerCappedServer } from './cappedServer';
 import {
   buildCsv,
@@ -10,7 +12,7 @@ import {
   setArchiveEntry,
   VALID_TABLES,
 } from './importFiles';
-import { getRunParameters, IS_FULL_SIZE } from './proofSize';
+import { getRunParameters } from './runParameters';
 
 const server = registerCappedServer();
 

@@ -5,7 +5,7 @@ import { startScenario, type Scenario } from '../access/scenario';
 
 import { sendCheckedRequest } from './checkedRequest';
 import { buildWorkbook, createFileArbitrary, VALID_TABLES } from './importFiles';
-import { getRunParameters } from './proofSize';
+import { getRunParameters } from './runParameters';
 
 let scenario: Scenario;
 beforeAll(async () => {

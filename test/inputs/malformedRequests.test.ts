@@ -6,7 +6,7 @@ import { startScenario, type Scenario } from '../access/scenario';
 import { buildValidRequests, prepareRequest } from '../access/validRequests';
 
 import { ALLOWED_REQUESTS, sendCheckedRequest } from './checkedRequest';
-import { getRunParameters } from './proofSize';
+import { getRunParameters } from './runParameters';
 import { createCorruptionArbitrary, textArbitrary } from './values';
 
 const BODIES = [

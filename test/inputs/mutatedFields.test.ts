@@ -6,7 +6,7 @@ import { buildValidRequests, prepareRequest } from '../access/validRequests';
 
 import { ALLOWED_REQUESTS, sendCheckedRequest, type CallerName } from './checkedRequest';
 import { createMutatedFieldsArbitrary } from './fieldMutations';
-import { getRunParameters } from './proofSize';
+import { getRunParameters } from './runParameters';
 
 let scenario: Scenario;
 beforeAll(async () => {

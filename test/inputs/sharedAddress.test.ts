@@ -3,10 +3,9 @@ import { hash } from '@node-rs/argon2';
 import { hashPassword } from '../../server/passwords';
 import { sendRawRequest } from '../access/rawClient';
 import { encodeRequest, type Fields } from '../access/requestEncoding';
+import { IS_FULL_SIZE } from '../support/proofSize';
 import { PASSWORD, startSchool, TODAY, type School } from '../support/school';
 import { openSocket } from '../support/socketClient';
-
-import { IS_FULL_SIZE } from './proofSize';
 
 const PUPIL_COUNT = 1200;
 /** The last sign-in waits for every other pupil's password hash. */

@@ -5,7 +5,7 @@ import { startScenario, type Scenario } from '../access/scenario';
 import { openSocket } from '../support/socketClient';
 
 import { sendCheckedRequest } from './checkedRequest';
-import { getRunParameters } from './proofSize';
+import { getRunParameters } from './runParameters';
 import { anyValueArbitrary, textArbitrary } from './values';
 
 const MAX_MESSAGE_BYTES = 1024;

@@ -2,10 +2,10 @@ import { WebSocket } from 'ws';
 
 import { openRawSocket } from '../access/rawSocket';
 import { waitUntil } from '../support/processes';
+import { IS_FULL_SIZE } from '../support/proofSize';
 import { openSocket } from '../support/socketClient';
 
 import { MEGABYTE, registerCappedServer } from './cappedServer';
-import { IS_FULL_SIZE } from './proofSize';
 
 const server = registerCappedServer();
 

@@ -12,7 +12,7 @@ const LONG_TEXTS = [20, 32, 80, 120, 200, 1000, 1001].flatMap((length) =>
   ['x', '\ud800', 'ﷺ', '😀', 'a '].map((unit) => unit.repeat(length).slice(0, length)),
 );
 
-export const ODD_TEXTS = [...UNICODE_TEXTS, ...SYNTAX_TEXTS, ...PROPERTY_NAMES, ...LONG_TEXTS];
+const ODD_TEXTS = [...UNICODE_TEXTS, ...SYNTAX_TEXTS, ...PROPERTY_NAMES, ...LONG_TEXTS];
 export const EDGE_INTEGERS = [0, 1, -1, 7, 8, 450, 1000, 10_000, 20_000, 1_000_000, -1_000_000, 2 ** 31, 2 ** 53 - 1];
 export const EDGE_DATES = [
   ...[TODAY, TOMORROW, ...NEXT_WEEK],

@@ -2,12 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { auditDatabase } from '../../server/operations/office/audit';
 import { waitUntil } from '../support/processes';
+import { IS_FULL_SIZE, SEED } from '../support/proofSize';
 import { NEXT_WEEK } from '../support/school';
 
 import { createCluster, type Cluster, type ServerProcess } from './support/cluster';
 import { createPupils } from './support/fixtures';
 import { createLoadWorker, OPENING_BALANCE_CENTS, type LoadWorker } from './support/loadWorker';
-import { IS_FULL_SIZE, SEED } from './support/proofSize';
 import { createRandom } from './support/random';
 import { getPaymentStatus, listCreditedCents, payTopUp, sendNotification } from './support/topUps';
 

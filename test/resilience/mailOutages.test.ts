@@ -4,9 +4,9 @@ import { addMilliseconds, HOUR_MS } from '@contract/rules/calendar';
 
 import { requireOk } from '../support/apiClient';
 import { waitUntil } from '../support/processes';
+import { IS_FULL_SIZE } from '../support/proofSize';
 
 import { expectCanteenToWork } from './support/canteenVisit';
-import { IS_FULL_SIZE } from './support/proofSize';
 import type { SmtpFault } from './support/smtpProxy';
 import { startSmtpSchool, type SmtpSchool } from './support/smtpSchool';
 

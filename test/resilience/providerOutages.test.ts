@@ -5,10 +5,10 @@ import type { RequestHandler } from 'express';
 import { createMailbox, type Mailbox } from '../../dev/mailbox';
 import { requireOk } from '../support/apiClient';
 import { waitUntil } from '../support/processes';
+import { IS_FULL_SIZE } from '../support/proofSize';
 import { startSchool, TODAY, TOMORROW, type Pupil, type School } from '../support/school';
 
 import { expectCanteenToWork } from './support/canteenVisit';
-import { IS_FULL_SIZE } from './support/proofSize';
 import { getPaymentStatus, listCreditedCents, payTopUp, sendNotification } from './support/topUps';
 
 const TOP_UP = { amountCents: 2000, method: 'card' };

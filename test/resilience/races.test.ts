@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { auditDatabase } from '../../server/operations/office/audit';
 import { requireOk } from '../support/apiClient';
+import { IS_FULL_SIZE } from '../support/proofSize';
 import { TODAY } from '../support/school';
 
 import { createCluster, type Cluster } from './support/cluster';
 import { createPupils } from './support/fixtures';
 import { countOutcomes } from './support/outcomes';
-import { IS_FULL_SIZE } from './support/proofSize';
 import { getPaymentStatus, listCreditedCents, payTopUp, sendNotification } from './support/topUps';
 
 /** Two requests overlap only by chance, so each race of two is repeated with this many pupils. */

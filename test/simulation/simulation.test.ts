@@ -2,14 +2,12 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 
-import { z } from 'zod';
+import { IS_FULL_SIZE, SEED } from '../support/proofSize';
 
 import { formatReport, listUnreachedCases, mergeCoverage, type Coverage } from './coverage';
 
 // PROOF_SIZE=full runs 100 episodes of 10,000 operations. Episodes take consecutive seeds from SEED, and each
 // depends on its own seed alone, so the quick size replays a failure of the full size.
-const IS_FULL_SIZE = process.env.PROOF_SIZE === 'full';
-const FIRST_SEED = z.coerce.number().int().min(0).default(1).parse(process.env.SEED);
 const EPISODE_COUNT = IS_FULL_SIZE ? 100 : 2;
 const EPISODE_TIMEOUT_MS = 60_000;
 const WORKER_COUNT = 2;
@@ -32,7 +30,7 @@ async function runInWorkers(seeds: number[]) {
 test(
   'the server answers as the model predicts, in a run that reaches every refusal and time boundary',
   async () => {
-    const seeds = Array.from({ length: EPISODE_COUNT }, (_, index) => FIRST_SEED + index);
+    const seeds = Array.from({ length: EPISODE_COUNT }, (_, index) => SEED + index);
 
     const results = await runInWorkers(seeds);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { CodeField, EmailField, FormField, PasswordField } from '@/components/forms/FormFields';
+import { CodeField, EmailField, NameField, PasswordField } from '@/components/forms/FormFields';
 import { ChoiceList } from '@/components/ui/ChoiceRow';
 import { Column } from '@/components/ui/Layout';
 import { allowEmpty } from '@/domain/validation';
@@ -53,22 +53,8 @@ export function SignUpStep({ name, form, onSubmit }: Props): ReactNode {
   if (name === 'name') {
     return (
       <Column gap={16}>
-        <FormField
-          form={form}
-          name="firstName"
-          nextName="lastName"
-          label={t('fields.firstName')}
-          autoComplete="given-name"
-          autoCapitalize="words"
-        />
-        <FormField
-          form={form}
-          name="lastName"
-          nextName={isPupil ? 'className' : undefined}
-          label={t('fields.lastName')}
-          autoComplete="family-name"
-          autoCapitalize="words"
-        />
+        <NameField form={form} name="firstName" nextName="lastName" isOwn />
+        <NameField form={form} name="lastName" nextName={isPupil ? 'className' : undefined} isOwn />
         {isPupil && <CodeField form={form} name="className" nextName="claimCode" label={t('fields.className')} />}
         {isPupil && (
           <CodeField

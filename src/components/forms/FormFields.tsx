@@ -66,6 +66,26 @@ export function EmailField<Values extends FieldValues, Parsed>(props: Omit<Props
   );
 }
 
+const NAME_AUTOFILL = { firstName: 'given-name', lastName: 'family-name' } as const;
+
+/** Only a user's own name is filled in by the device. */
+export function NameField<Values extends FieldValues, Parsed>({
+  isOwn,
+  ...props
+}: Omit<Props<Values, Parsed>, 'label'> & { name: keyof typeof NAME_AUTOFILL; isOwn?: boolean }): ReactNode {
+  const { t } = useLocale();
+  const name: keyof typeof NAME_AUTOFILL = props.name;
+  return (
+    <FormField
+      label={t(`fields.${name}`)}
+      autoComplete={isOwn ? NAME_AUTOFILL[name] : 'off'}
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 export function PasswordField<Values extends FieldValues, Parsed>({
   isNew,
   ...props

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { EmailField, FormField } from '@/components/forms/FormFields';
+import { EmailField, NameField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { ChoiceList } from '@/components/ui/ChoiceRow';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -33,14 +33,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
         getHint={(value) => t(`team.roleHints.${value}`)}
         onSelect={setRole}
       />
-      <FormField
-        form={form}
-        name="firstName"
-        nextName="lastName"
-        label={t('fields.firstName')}
-        autoCapitalize="words"
-      />
-      <FormField form={form} name="lastName" nextName="email" label={t('fields.lastName')} autoCapitalize="words" />
+      <NameField form={form} name="firstName" nextName="lastName" />
+      <NameField form={form} name="lastName" nextName="email" />
       <EmailField form={form} name="email" autoComplete="off" />
     </FormSheet>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CodeField, FormField } from '@/components/forms/FormFields';
+import { CodeField, FormField, NameField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { allowEmpty } from '@/domain/validation';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -33,14 +33,8 @@ export function AddPupilSheet({ onAdded, onClose }: { onAdded: (id: string) => v
       onSubmit={add.submit}
       onClose={onClose}
     >
-      <FormField
-        form={form}
-        name="firstName"
-        nextName="lastName"
-        label={t('fields.firstName')}
-        autoCapitalize="words"
-      />
-      <FormField form={form} name="lastName" nextName="className" label={t('fields.lastName')} autoCapitalize="words" />
+      <NameField form={form} name="firstName" nextName="lastName" />
+      <NameField form={form} name="lastName" nextName="className" />
       <CodeField form={form} name="className" nextName="studentNumber" label={t('fields.className')} />
       <CodeField form={form} name="studentNumber" nextName="cardNumber" label={t('fields.studentNumber')} />
       <FormField

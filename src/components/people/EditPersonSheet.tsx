@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { CodeField, FormField } from '@/components/forms/FormFields';
+import { CodeField, NameField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { allowEmpty } from '@/domain/validation';
@@ -38,14 +38,8 @@ export function EditPersonSheet({ person, onClose }: { person: Person; onClose: 
       onSubmit={(values) => edit.submit({ id, hasLeft, ...values })}
       onClose={onClose}
     >
-      <FormField
-        form={form}
-        name="firstName"
-        nextName="lastName"
-        label={t('fields.firstName')}
-        autoCapitalize="words"
-      />
-      <FormField form={form} name="lastName" label={t('fields.lastName')} autoCapitalize="words" />
+      <NameField form={form} name="firstName" nextName="lastName" />
+      <NameField form={form} name="lastName" />
       {person.role === 'student' && (
         <>
           <CodeField form={form} name="className" nextName="studentNumber" label={t('fields.className')} />

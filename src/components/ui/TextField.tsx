@@ -19,7 +19,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   ref?: Ref<TextInput>;
 };
 
-export function FieldError({ text }: { text: string | undefined }): ReactNode {
+function FieldError({ text }: { text: string | undefined }): ReactNode {
   return text ? (
     <AppText role="alert" variant="caption" color="error">
       {text}

@@ -1,11 +1,6 @@
 import { createHash } from 'node:crypto';
 
-const FULL_TEST_TIMEOUT_MS = 600_000;
-
-export const IS_FULL_SIZE = process.env.PROOF_SIZE === 'full';
-const SEED = Number(process.env.SEED ?? 1);
-
-if (IS_FULL_SIZE) jest.setTimeout(FULL_TEST_TIMEOUT_MS);
+import { IS_FULL_SIZE, SEED } from '../support/proofSize';
 
 /** Parameters for `fc.assert`. The same SEED and PROOF_SIZE replay a failure. */
 export function getRunParameters(runCounts: { quick: number; full: number }) {
