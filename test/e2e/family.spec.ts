@@ -204,3 +204,16 @@ test('a pupil downloads their data', async ({ page, school }) => {
     balanceCents: 2000,
   });
 });
+
+test('an unsaved standing order survives a switch of child', async ({ page, school }) => {
+  const children = [await school.createPupil(), await school.createPupil({ firstName: 'Tom' })];
+  await openAs(page, school, await school.createGuardian(children), '/standing-order');
+  const monday = page.getByRole('checkbox', { name: 'Monday' });
+  await monday.click();
+
+  await switchChild(page, 'Tom');
+  await expect(monday).not.toBeChecked();
+  await switchChild(page, 'Léa');
+
+  await expect(monday).toBeChecked();
+});

@@ -182,3 +182,20 @@ test('a manager invites counter staff', async ({ page, school }) => {
   await expect(getButton(page, 'Remove Paulo Ferreira')).toBeVisible();
   expect((await school.readMail('paulo@school.test'))[0]?.text).toContain('as counter staff');
 });
+
+test('unprinted letters stay when another class is selected', async ({ page, school }) => {
+  await school.manager.post('/roster/pupils', {
+    studentNumber: '1001',
+    firstName: 'Zoé',
+    lastName: 'Thill',
+    className: '7C1',
+  });
+  await openAs(page, school, school.manager, '/letters');
+  await getButton(page, 'Prepare letters').click();
+  await confirmDialog(page, 'Create codes');
+  await expect(getText(page, '1 letter is ready')).toBeVisible();
+
+  await page.getByRole('radio', { name: '7C1' }).click();
+
+  expect(await readPrintedHtml(page)).toContain('Thill');
+});

@@ -77,12 +77,13 @@ test('a server that takes 15 seconds counts as offline and signs nobody out', as
   await expect(getBalance(page)).toHaveText('€20.00');
 });
 
-test("the kitchen's list is readable offline", async ({ page, school }) => {
+test("today's kitchen list is readable offline without having been opened", async ({ page, school }) => {
   await (await school.createPupil()).bookDish(await school.publishDish(TODAY));
-  await openAs(page, school, school.manager, `/kitchen/${TODAY}`);
+  await openAs(page, school, school.manager, '/menus');
   await waitUntilCached(page, 'Weber');
 
   school.setOnline(false);
+  await getButton(page, 'Kitchen list').click();
   await page.reload();
 
   await expect(getText(page, 'Léa Weber · 5C2')).toBeVisible();
