@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { DateTile } from '@/components/home/DateTile';
 import { PagedList } from '@/components/shell/PagedList';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusLine } from '@/components/ui/Status';
+import { TitleAndHint } from '@/components/ui/TitleAndHint';
 import { formatPrice, joinFacts } from '@/domain/labels';
 import { useOverview } from '@/hooks/overview';
 import { useLocale } from '@/i18n/useLocale';
@@ -33,14 +33,14 @@ function UpcomingCard({ booking, diner }: { booking: Booking; diner: Diner }): R
       <Row gap={12}>
         <DateTile date={booking.date} tone="booked" />
         <Column gap={0} fills>
-          <AppText variant="strong">{booking.dishName}</AppText>
-          <AppText variant="caption" color="muted">
-            {joinFacts(
+          <TitleAndHint
+            title={booking.dishName}
+            hint={joinFacts(
               formatPrice(booking.priceCents, locale),
               booking.reference,
               booking.source === 'standingOrder' && t('standing.title'),
             )}
-          </AppText>
+          />
         </Column>
       </Row>
       <FlaggedNotice booking={booking} diner={diner} />

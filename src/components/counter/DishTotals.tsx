@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ReadStatus } from '@/components/shell/ReadStatus';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Footnote } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { TitleAndHint } from '@/components/ui/TitleAndHint';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useLocale } from '@/i18n/useLocale';
 import { useToday } from '@/stores/clock';
@@ -30,10 +30,14 @@ export function DishTotals(): ReactNode {
         {dishes.map(({ dishOptionId, name, servedCount, bookedCount }) => (
           <Column key={dishOptionId} gap={6}>
             <Row isSpread wraps gap={2}>
-              <AppText variant="strong">{name}</AppText>
-              <AppText variant="caption" color="muted">
-                {t('counter.dishTotal', { served: servedCount, booked: bookedCount, left: bookedCount - servedCount })}
-              </AppText>
+              <TitleAndHint
+                title={name}
+                hint={t('counter.dishTotal', {
+                  served: servedCount,
+                  booked: bookedCount,
+                  left: bookedCount - servedCount,
+                })}
+              />
             </Row>
             <ProgressBar value={servedCount} total={bookedCount} />
           </Column>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { RadioCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
@@ -38,14 +38,12 @@ export function OfferCard({ offer, booking, isSelected, isSelectable, onSelect }
   const locale = useLocale();
   const { option, allergyMatches } = offer;
   const isSoldOut = offer.seatsLeft === 0 && !booking;
-  const idleVariant = isSoldOut ? 'muted' : 'filled';
   const color = isSoldOut ? 'muted' : 'ink';
 
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      variant={isSelected ? 'selected' : idleVariant}
+    <RadioCard
+      isSelected={isSelected}
+      variant={isSoldOut ? 'muted' : 'filled'}
       isDisabled={!isSelectable || isSoldOut}
       onPress={onSelect}
     >
@@ -87,7 +85,7 @@ export function OfferCard({ offer, booking, isSelected, isSelectable, onSelect }
           />
         )}
       </Row>
-    </Card>
+    </RadioCard>
   );
 }
 

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { TitleAndHint } from '@/components/ui/TitleAndHint';
 import { joinFacts } from '@/domain/labels';
 import type { EditableDay } from '@/domain/menuEditing';
 import { useLocale } from '@/i18n/useLocale';
@@ -27,13 +28,13 @@ export function DishList({ day }: { day: EditableDay }): ReactNode {
         <Card key={dish.id} onPress={() => router.push(`/dish/${day.date}?id=${dish.id}`)}>
           <Row>
             <Column gap={2} fills>
-              <AppText variant="strong">{dish.name}</AppText>
-              <AppText variant="caption" color="muted">
-                {joinFacts(
+              <TitleAndHint
+                title={dish.name}
+                hint={joinFacts(
                   formatMoney(dish.priceCents),
                   t('menus.bookedOf', { booked: dish.bookedCount, capacity: dish.capacity }),
                 )}
-              </AppText>
+              />
             </Column>
             <Icon name="create-outline" color="brand" />
           </Row>

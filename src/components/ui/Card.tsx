@@ -23,6 +23,11 @@ export function Card({ variant = 'filled', onPress, isDisabled, style, ...props 
   );
 }
 
+/** One option of a radio group. `variant` applies while it is not selected. */
+export function RadioCard({ isSelected, variant, ...props }: Props & { isSelected: boolean }): ReactNode {
+  return <Card role="radio" aria-checked={isSelected} variant={isSelected ? 'selected' : variant} {...props} />;
+}
+
 export function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { RadioCard } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
@@ -17,12 +17,10 @@ type RowProps = {
 };
 
 export function ChoiceRow({ label, hint, value, isSelected, isDisabled, onPress, children }: RowProps): ReactNode {
-  const idleVariant = isDisabled ? 'muted' : 'filled';
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      variant={isSelected ? 'selected' : idleVariant}
+    <RadioCard
+      isSelected={isSelected}
+      variant={isDisabled ? 'muted' : 'filled'}
       isDisabled={isDisabled}
       onPress={onPress}
       style={styles.row}
@@ -50,7 +48,7 @@ export function ChoiceRow({ label, hint, value, isSelected, isDisabled, onPress,
         ) : null}
         {children}
       </Column>
-    </Card>
+    </RadioCard>
   );
 }
 

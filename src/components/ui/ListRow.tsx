@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { RADII } from '@/theme/tokens';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type Glyph } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
+import { TitleAndHint } from './TitleAndHint';
 
 type Props = {
   title: string;
@@ -26,12 +26,7 @@ export function ListRow({ title, hint, icon, leading, trailing, onPress, isSelec
       {icon ? <IconTile icon={icon} /> : leading}
       <Row fills wraps gap={6}>
         <Column gap={0} style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          {hint ? (
-            <AppText variant="caption" color="muted">
-              {hint}
-            </AppText>
-          ) : null}
+          <TitleAndHint title={title} hint={hint} />
         </Column>
         {trailing}
       </Row>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/usePalette';
 
-import { AppText } from './AppText';
 import { Column } from './Layout';
+import { TitleAndHint } from './TitleAndHint';
 import { Touchable } from './Touchable';
 
 type Props = { label: string; hint?: string; isOn: boolean; isDisabled?: boolean; onChange: (isOn: boolean) => void };
@@ -22,12 +22,7 @@ export function ToggleRow({ label, hint, isOn, isDisabled, onChange }: Props): R
       style={styles.row}
     >
       <Column gap={0} fills>
-        <AppText variant="strong">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="muted">
-            {hint}
-          </AppText>
-        ) : null}
+        <TitleAndHint title={label} hint={hint} />
       </Column>
       <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
         <View style={[styles.thumb, isOn && styles.thumbOn]} />
